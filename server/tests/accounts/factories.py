@@ -1,0 +1,14 @@
+import factory
+
+from duly.accounts.models import Role, User
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"user{index}@example.com")
+
+
+class AgentFactory(UserFactory):
+    role = Role.AGENT
