@@ -34,3 +34,32 @@ class User(AbstractBaseUser):
     @property
     def is_agent(self) -> bool:
         return self.role == Role.AGENT
+
+
+class SignInCodeStatus(models.TextChoices):
+    SENDING = "sending"
+    SEND_FAILED = "send_failed"
+    SENT = "sent"
+    USED = "used"
+
+
+class SignInCode(models.Model):
+    """One request for a code. A row outlives its code, because the rate limits count rows."""
+
+    email = models.EmailField()
+    code_digest = models.CharField(max_length=64)
+    client_digest = models.CharField(max_length=64)
+    status = models.CharField(
+        max_length=11, choices=SignInCodeStatus, default=SignInCodeStatus.SENDING
+    )
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["email", "created_at"], name="sign_in_code_by_email"),
+            models.Index(fields=["client_digest", "created_at"], name="sign_in_code_by_client"),
+        ]
+
+    def __str__(self) -> str:
+        return f"sign-in code {self.pk}"

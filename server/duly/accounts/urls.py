@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from duly.accounts.views import RequestCodeView, SignOutView, VerifyCodeView
+
+urlpatterns = [
+    path("auth/request-code", RequestCodeView.as_view()),
+    path("auth/verify", VerifyCodeView.as_view()),
+    path("auth/sign-out", SignOutView.as_view()),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from duly.accounts.views import AccountView
+
+urlpatterns = [path("me", AccountView.as_view())]

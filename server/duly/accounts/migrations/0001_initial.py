@@ -31,4 +31,19 @@ class Migration(migrations.Migration):
                 'abstract': False,
             },
         ),
+        migrations.CreateModel(
+            name='SignInCode',
+            fields=[
+                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
+                ('email', models.EmailField(max_length=254)),
+                ('code_digest', models.CharField(max_length=64)),
+                ('client_digest', models.CharField(max_length=64)),
+                ('status', models.CharField(choices=[('sending', 'Sending'), ('send_failed', 'Send Failed'), ('sent', 'Sent'), ('used', 'Used')], default='sending', max_length=11)),
+                ('attempt_count', models.PositiveSmallIntegerField(default=0)),
+                ('created_at', models.DateTimeField(auto_now_add=True)),
+            ],
+            options={
+                'indexes': [models.Index(fields=['email', 'created_at'], name='sign_in_code_by_email'), models.Index(fields=['client_digest', 'created_at'], name='sign_in_code_by_client')],
+            },
+        ),
     ]
