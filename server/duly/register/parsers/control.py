@@ -1,0 +1,64 @@
+import re
+
+from duly.register.company_numbers import normalize_company_number
+from duly.register.control_text import describe_control_statement, describe_nature_of_control
+from duly.register.parsers.fields import Json, read_date, read_link_id, read_object
+from duly.register.records import ControllingPerson, ControlPage, ControlStatement
+
+UK_LOCATION = re.compile(
+    r"\b(united kingdom|u\.?k|gb|great britain|england|(?<!south )wales|scotland"
+    r"|northern ireland|companies house)\b",
+    re.IGNORECASE,
+)
+# A number without a prefix is English or Welsh, so a bare Scottish one names another company.
+PREFIXED_JURISDICTION = re.compile(r"\s*(scotland|northern ireland)\s*", re.IGNORECASE)
+JURISDICTION_PREFIXES = {"scotland": "SC", "northern ireland": "NI"}
+
+
+def read_uk_company_number(identification: Json) -> str | None:
+    """Return the owner's number if it is on the UK register. The fields are filers' free text."""
+    location = identification.get("country_registered") or identification.get("place_registered")
+    number = normalize_company_number(identification.get("registration_number") or "")
+    if not (number and location and UK_LOCATION.search(location)):
+        return None
+    jurisdiction = PREFIXED_JURISDICTION.fullmatch(location)
+    if jurisdiction and number.isdigit():
+        prefix = JURISDICTION_PREFIXES[jurisdiction[1].lower()]
+        return prefix + number[2:] if number.startswith("00") else None
+    return number
+
+
+def parse_controlling_person(item: Json) -> ControllingPerson:
+    # A court can protect a person's identity, and the register then omits the name.
+    name = item.get("name") or "Protected person"
+    return ControllingPerson(
+        id=read_link_id(item, "self") or name,
+        name=name,
+        is_corporate=item["kind"].startswith(("corporate-entity", "legal-person")),
+        natures_of_control=[
+            describe_nature_of_control(key) for key in item.get("natures_of_control") or []
+        ],
+        notified_on=read_date(item, "notified_on"),
+        ceased_on=read_date(item, "ceased_on"),
+        is_current=not (item.get("ceased_on") or item.get("ceased")),
+        is_sanctioned=bool(item.get("is_sanctioned")),
+        company_number=read_uk_company_number(read_object(item, "identification")),
+    )
+
+
+def parse_control_statement(item: Json) -> ControlStatement:
+    return ControlStatement(
+        text=describe_control_statement(item["statement"]),
+        notified_on=read_date(item, "notified_on"),
+        ceased_on=read_date(item, "ceased_on"),
+    )
+
+
+def parse_control_page(body: Json, next_page: int | None, statements: list[Json]) -> ControlPage:
+    return ControlPage(
+        items=[parse_controlling_person(item) for item in body["items"]],
+        total_count=body["total_count"],
+        next_page=next_page,
+        statements=[parse_control_statement(item) for item in statements],
+        has_exemptions="exemptions" in read_object(body, "links"),
+    )
