@@ -54,7 +54,11 @@ REDIS_URL = get_required_variable("REDIS_URL")
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}]},
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 1}],
+            # The sockets of one process share one queue, which drops events past this length.
+            "capacity": 5000,
+        },
     }
 }
 

@@ -23,8 +23,11 @@ TASK_INTERVAL_SECONDS = {
     "duly.notifications.tasks.send_pending_pushes": 10,
     "duly.formation.tasks.settle_open_payments": 30,
     "duly.formation.tasks.retry_pending_refunds": 30,
+    "duly.chat.tasks.push_unread_messages": 5,
+    "duly.core.tasks.delete_pending_files": MINUTE,
     "duly.accounts.tasks.purge_expired_credentials": HOUR,
     "duly.companies.tasks.purge_expired_cache": HOUR,
+    "duly.notifications.tasks.purge_expired_pushes": HOUR,
     "duly.privacy.tasks.purge_expired_records": HOUR,
 }
 CELERY_BEAT_SCHEDULE = {

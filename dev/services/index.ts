@@ -1,0 +1,15 @@
+import type { DeviceServices } from '@/context/device-services';
+
+import { browserCheckoutService } from './checkout';
+import { browserDocumentService } from './documents';
+import { browserMediaService } from './media';
+import { browserPushService } from './push';
+import { browserSecurityService } from './security';
+
+export const browserServices: DeviceServices = {
+  checkout: browserCheckoutService,
+  documents: browserDocumentService,
+  media: browserMediaService,
+  push: browserPushService,
+  security: browserSecurityService,
+};

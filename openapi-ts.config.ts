@@ -1,0 +1,11 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.yaml',
+  output: 'src/api/generated',
+  plugins: [
+    '@hey-api/typescript',
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/sdk',
+  ],
+});

@@ -1,0 +1,18 @@
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+/** Buttons side by side, which stack when their labels no longer fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

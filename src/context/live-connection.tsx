@@ -1,0 +1,5 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+export function LiveConnectionProvider({ children }: PropsWithChildren): ReactNode {
+  return children;
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { ReactElement } from 'react';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import Pdf from 'react-native-pdf';
+
+import { createOfflineError, parseApiError } from '@/api/errors';
+import { PAGE_MARGINS, PAGE_SIZE } from '@/lib/report/page-size';
+import type { DocumentService, DownloadOptions, PdfViewerProps, PickedPdf } from '@/lib/services/documents';
+
+const PDF_TYPE = 'application/pdf';
+/** The longest wait for the next bytes, not for the whole file. */
+const DOWNLOAD_TIMEOUT_MS = 30_000;
+const FIT_WIDTH = 0;
+
+function PdfViewer({ uri, backgroundColor, onPageChange, onError }: PdfViewerProps): ReactElement {
+  return (
+    <Pdf
+      source={{ uri }}
+      trustAllCerts={false}
+      fitPolicy={FIT_WIDTH}
+      maxScale={5}
+      onLoadComplete={(pageCount) => onPageChange(1, pageCount)}
+      onPageChanged={onPageChange}
+      onError={onError}
+      style={{ flex: 1, backgroundColor }}
+    />
+  );
+}
+
+function deleteFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
+async function downloadPdf(url: string, { signal, onProgress }: DownloadOptions): Promise<string> {
+  const path = `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${randomUUID()}.pdf`;
+  const uri = `file://${path}`;
+  const task = ReactNativeBlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch('GET', url);
+  void task.progress((receivedBytes, totalBytes) => {
+    if (totalBytes > 0) onProgress(receivedBytes / totalBytes);
+  });
+  signal.addEventListener('abort', () => void task.cancel());
+
+  const response = await task.catch(() => null);
+  const status = response?.info().status;
+  if (status === 200) return uri;
+  // An error's body is written to the file too.
+  const body: unknown = await response?.json().catch(() => null);
+  deleteFile(uri);
+  throw status === undefined ? createOfflineError() : parseApiError(body, status);
+}
+
+async function createPdf(html: string): Promise<string> {
+  // iOS applies `margins` and ignores the document's @page rule. Android does the reverse.
+  const { uri } = await printToFileAsync({ html, ...PAGE_SIZE, margins: PAGE_MARGINS });
+  return uri;
+}
+
+async function sharePdf(uri: string, fileName: string): Promise<void> {
+  // The receiving app can read the copy after the sheet closes, so the next share removes it.
+  const directory = new Directory(Paths.cache, 'shared-documents');
+  if (directory.exists) directory.delete();
+  directory.create();
+  const copy = new File(directory, fileName);
+  await new File(uri).copy(copy);
+  await shareAsync(copy.uri, { mimeType: PDF_TYPE, UTI: 'com.adobe.pdf', dialogTitle: fileName });
+}
+
+async function pickPdf(): Promise<PickedPdf | null> {
+  const asset = (await getDocumentAsync({ type: PDF_TYPE })).assets?.[0];
+  if (!asset) return null;
+  // React Native's FormData takes this descriptor where a browser's takes a Blob.
+  const formPart = { uri: asset.uri, name: asset.name, type: PDF_TYPE } as unknown as Blob;
+  return { name: asset.name, formPart };
+}
+
+export const nativeDocumentService: DocumentService = { PdfViewer, downloadPdf, createPdf, sharePdf, deleteFile, pickPdf };

@@ -1,0 +1,14 @@
+import type { DeviceServices } from '@/context/device-services';
+import { nativeCheckoutService } from '@/device/checkout';
+import { nativeDocumentService } from '@/device/documents';
+import { nativeMediaService } from '@/device/media';
+import { nativePushService } from '@/device/push';
+import { nativeSecurityService } from '@/device/security';
+
+export const nativeServices: DeviceServices = {
+  checkout: nativeCheckoutService,
+  documents: nativeDocumentService,
+  media: nativeMediaService,
+  push: nativePushService,
+  security: nativeSecurityService,
+};

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import { API_URL } from './addresses';
+
+export const FOUNDER_EMAIL = 'founder@example.com';
+export const AGENT_EMAIL = 'agent@example.com';
+
+/** One session for each address, since an address gets only five codes an hour. */
+const sessions = new Map<string, { token: string; user: { id: string; email: string } }>();
+
+export function createEmail() {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Calls the API and returns its JSON. A refusal throws. */
+export async function callApi(
+  method: string,
+  path: string,
+  { token, body }: { token?: string; body?: unknown } = {},
+) {
+  const isForm = body instanceof FormData;
+  const response = await fetch(`${API_URL}${path}`, {
+    method,
+    headers: {
+      ...(!isForm && { 'Content-Type': 'application/json' }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: isForm ? body : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : null;
+}
+
+export async function readMessages(email: string) {
+  return (await callApi('GET', `/dev/mail.json?to=${encodeURIComponent(email)}`)).messages;
+}
+
+export async function readLatestCode(email: string): Promise<string> {
+  await expect.poll(() => readMessages(email)).not.toHaveLength(0);
+  return (await readMessages(email))[0].code;
+}
+
+export async function getSession(email: string) {
+  if (!sessions.has(email)) {
+    await callApi('POST', '/auth/request-code', { body: { email } });
+    const code = await readLatestCode(email);
+    sessions.set(email, await callApi('POST', '/auth/verify', { body: { email, code } }));
+  }
+  return sessions.get(email)!;
+}
+
+/** Signs the page's device in through the API. Call it before `page.goto`. */
+export async function signIn(page: Page, email = createEmail()) {
+  const session = await getSession(email);
+  await page.goto('/favicon.ico');
+  await page.evaluate(
+    (text) => localStorage.setItem('secure.session', text),
+    JSON.stringify(session),
+  );
+  return session;
+}

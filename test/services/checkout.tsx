@@ -1,0 +1,3 @@
+export function createFakeCheckoutService() {
+  return { openCheckout: jest.fn(async (_url: string) => {}) };
+}

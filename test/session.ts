@@ -1,0 +1,27 @@
+import type { FakeRoutes } from './fake-api';
+import type { createFakeServices } from './services';
+
+export function buildUser(overrides = {}) {
+  return {
+    id: '5b0f6c1e-3a52-4d0c-9b5e-7f1a2c3d4e5f',
+    email: 'sam@example.com',
+    role: 'user',
+    theme: 'system',
+    biometric_lock: false,
+    alert_prefs: { status: true, filings: true, officers: true },
+    created_at: '2027-01-01T09:00:00Z',
+    ...overrides,
+  };
+}
+
+/** Stores a session for `user` on the fake device, and returns the routes that it needs. */
+export async function storeSession(
+  services: ReturnType<typeof createFakeServices>,
+  user: ReturnType<typeof buildUser>,
+): Promise<FakeRoutes> {
+  await services.security.secureStore.setItem(
+    'session',
+    JSON.stringify({ token: 'test-token', user }),
+  );
+  return { 'GET /me': user };
+}
