@@ -3,6 +3,68 @@ info:
   title: Duly API
   version: 1.0.0
 paths:
+  /alerts:
+    get:
+      operationId: list_alerts
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      tags:
+      - alerts
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /alerts/read:
+    post:
+      operationId: mark_alerts_read
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadAlertsRequest'
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/request-code:
     post:
       operationId: request_sign_in_code
@@ -620,6 +682,93 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /watches:
+    get:
+      operationId: list_watches
+      tags:
+      - watches
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Watchlist'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /watches/{number}:
+    put:
+      operationId: follow_company
+      description: Follow a company. Soon after a removal, this restores the removed
+        watch.
+      parameters:
+      - in: path
+        name: number
+        schema:
+          type: string
+        required: true
+      tags:
+      - watches
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Watch'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: unfollow_company
+      parameters:
+      - in: path
+        name: number
+        schema:
+          type: string
+        required: true
+      tags:
+      - watches
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
     Account:
@@ -658,6 +807,88 @@ components:
       - id
       - role
       - theme
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        company_number:
+          type: string
+        company_name:
+          type: string
+        kind:
+          enum:
+          - status_change
+          - new_filing
+          - officer_appointed
+          - officer_resigned
+          type: string
+          x-spec-enum-id: 5c97b13fb7d5b7e7
+        severity:
+          enum:
+          - info
+          - warning
+          - critical
+          type: string
+          x-spec-enum-id: aea9973ef0c13de3
+        section:
+          enum:
+          - overview
+          - officers
+          - filings
+          - insolvency
+          type: string
+          x-spec-enum-id: 97b016a6840f6caf
+        summary:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        detected_at:
+          type: string
+          format: date-time
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+        push_status:
+          enum:
+          - pending
+          - sent
+          - failed
+          - skipped
+          type: string
+          x-spec-enum-id: e12b3f3906fc2be3
+      required:
+      - company_name
+      - company_number
+      - detected_at
+      - id
+      - kind
+      - occurred_at
+      - push_status
+      - read_at
+      - section
+      - severity
+      - summary
+    AlertPage:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+          description: Counts up to 100.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - items
+      - next_cursor
+      - unread_count
     AlertPreferenceChangesRequest:
       type: object
       properties:
@@ -1348,6 +1579,19 @@ components:
       - ceased_on
       - effective_from
       - name
+    ReadAlertsRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        until:
+          type: string
+          format: date-time
+          description: Marks every alert whose `detected_at` is no later than this.
     RegisteredOffice:
       type: object
       properties:
@@ -1521,6 +1765,80 @@ components:
       required:
       - key
       - label
+    UnreadCount:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+          description: Counts up to 100.
+      required:
+      - unread_count
+    Watch:
+      type: object
+      properties:
+        company_number:
+          type: string
+        company_name:
+          type: string
+        status:
+          allOf:
+          - $ref: '#/components/schemas/Status'
+          nullable: true
+        needs_attention:
+          type: boolean
+        added_at:
+          type: string
+          format: date-time
+        last_changed_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null if nothing has changed since `added_at`.
+      required:
+      - added_at
+      - company_name
+      - company_number
+      - last_changed_at
+      - needs_attention
+      - status
+    Watchlist:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Watch'
+        follow_limit:
+          type: integer
+        summary:
+          $ref: '#/components/schemas/WatchlistSummary'
+      required:
+      - follow_limit
+      - items
+      - summary
+    WatchlistSummary:
+      type: object
+      properties:
+        week_change_count:
+          type: integer
+        week_company_count:
+          type: integer
+        attention_count:
+          type: integer
+        last_checked_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The check time of the least recently checked company.
+        is_behind:
+          type: boolean
+          description: Recent changes may not have been found yet.
+      required:
+      - attention_count
+      - is_behind
+      - last_checked_at
+      - week_change_count
+      - week_company_count
     ErrorBody:
       type: object
       properties:

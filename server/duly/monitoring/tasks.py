@@ -1,0 +1,31 @@
+from celery import shared_task
+
+from duly.core.background import enqueue_on_commit
+from duly.monitoring.job import get_periodic_priority, poll_companies, start_monitoring_run
+from duly.monitoring.polling import PollOutcome
+from duly.monitoring.pushes import send_due_pushes
+
+# A task then gives up its worker, so that polls, pushes and other apps' tasks take turns.
+TIME_LIMIT_SECONDS = 10
+
+
+@shared_task
+def run_monitoring() -> None:
+    start_monitoring_run()
+    enqueue_on_commit(poll_due_companies)
+
+
+@shared_task
+def poll_due_companies() -> None:
+    for outcome in poll_companies(
+        periodic_priority=get_periodic_priority(), time_limit_seconds=TIME_LIMIT_SECONDS
+    ):
+        if outcome is PollOutcome.CHANGED:
+            enqueue_on_commit(send_pending_alerts)
+
+
+@shared_task
+def send_pending_alerts() -> None:
+    is_finished = send_due_pushes(time_limit_seconds=TIME_LIMIT_SECONDS)
+    if not is_finished:
+        enqueue_on_commit(send_pending_alerts)
