@@ -3,6 +3,359 @@ info:
   title: Duly API
   version: 1.0.0
 paths:
+  /agent/orders:
+    get:
+      operationId: list_agent_orders
+      description: 'One page of a segment of the queue: Pro first, then the longest
+        waiting.'
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+        description: '`next_cursor` of the previous page.'
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - to_review
+          - with_register
+          - with_founder
+          type: string
+          x-spec-enum-id: 5a40fe46e43d20b6
+          default: to_review
+          minLength: 1
+      tags:
+      - agent
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuePage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}:
+    get:
+      operationId: get_agent_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/certificate:
+    post:
+      operationId: upload_certificate
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CertificateUploadRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/filing-sheet:
+    get:
+      operationId: get_filing_sheet
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FilingSheet'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/mark-filed:
+    post:
+      operationId: mark_filed
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderVersionRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/people/{person_id}/decision:
+    post:
+      operationId: decide_identity
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityDecisionRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/people/{person_id}/photos:
+    get:
+      operationId: get_identity_photos
+      description: Return signed links to the person's photos, and log the access.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoLinks'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/rejection:
+    post:
+      operationId: record_rejection
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RejectionRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /agent/orders/{order_id}/request-changes:
+    post:
+      operationId: request_changes
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - agent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestChangesRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgentOrder'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /alerts:
     get:
       operationId: list_alerts
@@ -576,6 +929,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /jurisdictions:
+    get:
+      operationId: locate_postcode
+      parameters:
+      - in: query
+        name: postcode
+        schema:
+          type: string
+          maxLength: 500
+        required: true
+      tags:
+      - jurisdictions
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostcodeLocation'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: get_account
@@ -636,6 +1022,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /name-availability:
+    get:
+      operationId: check_company_name
+      parameters:
+      - in: query
+        name: name
+        schema:
+          type: string
+          maxLength: 500
+        required: true
+      tags:
+      - name-availability
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NameCheck'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /officers/{officer_id}/appointments:
     get:
       operationId: list_officer_appointments
@@ -669,6 +1088,838 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AppointmentPage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders:
+    get:
+      operationId: list_orders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderSummaryList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: create_order
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateOrderRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}:
+    get:
+      operationId: get_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: update_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrderInputRequest'
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/cancel:
+    post:
+      operationId: cancel_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/certificate:
+    get:
+      operationId: get_certificate
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CertificateLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/messages:
+    get:
+      operationId: list_messages
+      description: One page of the order's chat, oldest first. By default it is the
+        newest page.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: The messages that follow this number.
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Only messages with a lower number.
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: send_image_message
+      description: Send a message with an image. Text alone is sent over the WebSocket.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageMessageRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChatMessage'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/messages/{message_id}/image:
+    get:
+      operationId: get_message_image
+      parameters:
+      - in: path
+        name: message_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImageLink'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/name-check:
+    post:
+      operationId: check_order_name
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/pay:
+    post:
+      operationId: pay_order
+      description: Charge for the order. `payment.status` holds the result, a decline
+        included.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayOrderRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/payment/cancel:
+    post:
+      operationId: cancel_payment
+      description: Abandon the open payment. If it had already succeeded, the order
+        is paid instead.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/payment/refresh:
+    post:
+      operationId: refresh_payment
+      description: Ask the gateway for the open payment's result. This never charges.
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/people/{person_id}:
+    put:
+      operationId: save_person
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PersonInputRequest'
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: remove_person
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/people/{person_id}/personal-code:
+    put:
+      operationId: save_personal_code
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PersonalCodeRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/people/{person_id}/photos:
+    post:
+      operationId: upload_person_photo
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: person_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/resubmit:
+    post:
+      operationId: resubmit_order
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{order_id}/statements:
+    put:
+      operationId: confirm_statements
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmStatementsRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /packages:
+    get:
+      operationId: list_packages
+      tags:
+      - packages
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PackageList'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /sic-codes:
+    get:
+      operationId: search_sic_codes
+      parameters:
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 500
+        required: true
+      tags:
+      - sic-codes
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SicCode'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /unread-counts:
+    get:
+      operationId: list_unread_counts
+      description: The caller's chats that have unread messages.
+      tags:
+      - unread-counts
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UnreadCount'
           description: ''
         4XX:
           description: Refused
@@ -807,6 +2058,203 @@ components:
       - id
       - role
       - theme
+    AddressInputRequest:
+      type: object
+      description: Replaces the whole address. A blank country is the United Kingdom.
+      properties:
+        line_1:
+          type: string
+          maxLength: 50
+        line_2:
+          type: string
+          maxLength: 50
+        town:
+          type: string
+          maxLength: 50
+        postcode:
+          type: string
+          maxLength: 20
+        country:
+          type: string
+          maxLength: 60
+    AgentOrder:
+      type: object
+      description: What founder and agent both see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        state:
+          enum:
+          - draft
+          - paid
+          - identity_review
+          - changes_requested
+          - awaiting_register
+          - incorporated
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b5948048e69d9113
+        proposed_name:
+          type: string
+        company_number:
+          type: string
+          nullable: true
+          readOnly: true
+        first_incomplete_step:
+          enum:
+          - name
+          - office
+          - directors
+          - shareholders
+          - control
+          - sic
+          - identity
+          - review
+          - payment
+          - null
+          type: string
+          x-spec-enum-id: 9cbd9d4b71fa0b9f
+          nullable: true
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        state_changed_at:
+          type: string
+          format: date-time
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        office:
+          $ref: '#/components/schemas/OrderAddress'
+        jurisdiction:
+          enum:
+          - england-wales
+          - wales
+          - scotland
+          - northern-ireland
+          - null
+          type: string
+          x-spec-enum-id: d96107aabe370566
+          nullable: true
+          readOnly: true
+        registered_email:
+          type: string
+        share_capital:
+          allOf:
+          - $ref: '#/components/schemas/ShareCapital'
+          readOnly: true
+        sic_codes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SicCode'
+          readOnly: true
+        statements:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegalStatement'
+          readOnly: true
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComplianceCheck'
+          readOnly: true
+        price:
+          allOf:
+          - $ref: '#/components/schemas/Price'
+          readOnly: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/Payment'
+          nullable: true
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+        agent_requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentRequest'
+          readOnly: true
+        incorporated_on:
+          type: string
+          format: date
+          nullable: true
+        has_founder_account:
+          type: boolean
+          readOnly: true
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
+        allowed_actions:
+          type: array
+          items:
+            enum:
+            - decide_identity
+            - request_changes
+            - mark_filed
+            - record_rejection
+            - upload_certificate
+            type: string
+            x-spec-enum-id: cd8fbfb4fe0d489b
+          readOnly: true
+      required:
+      - agent_requests
+      - allowed_actions
+      - company_number
+      - created_at
+      - first_incomplete_step
+      - has_founder_account
+      - id
+      - incorporated_on
+      - jurisdiction
+      - office
+      - package
+      - paid_at
+      - payment
+      - people
+      - price
+      - proposed_name
+      - registered_email
+      - share_capital
+      - sic_codes
+      - state
+      - state_changed_at
+      - statements
+      - timeline
+      - updated_at
+      - version
+      - warnings
+    AgentRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+        requested_at:
+          type: string
+          format: date-time
+        is_open:
+          type: boolean
+      required:
+      - is_open
+      - reason
+      - requested_at
     Alert:
       type: object
       properties:
@@ -988,6 +2436,32 @@ components:
       - date
       - key
       - label
+    CertificateLink:
+      type: object
+      properties:
+        url:
+          type: string
+          description: A signed link that expires in minutes.
+        file_name:
+          type: string
+      required:
+      - file_name
+      - url
+    CertificateUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        company_number:
+          type: string
+        incorporated_on:
+          type: string
+          format: date
+          description: Today if omitted.
+      required:
+      - company_number
+      - file
     Charge:
       type: object
       properties:
@@ -1056,6 +2530,47 @@ components:
       - retrieved_at
       - satisfied_count
       - total_count
+    ChatMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        order_id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Counts from 1 within the order, without gaps.
+        sender_role:
+          enum:
+          - founder
+          - agent
+          type: string
+          x-spec-enum-id: 33418db262a2c6a4
+        body:
+          type: string
+        image:
+          allOf:
+          - $ref: '#/components/schemas/ImageSize'
+          nullable: true
+          readOnly: true
+        sent_at:
+          type: string
+          format: date-time
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - body
+      - id
+      - image
+      - number
+      - order_id
+      - read_at
+      - sender_role
+      - sent_at
     CodeRecipient:
       type: object
       properties:
@@ -1191,6 +2706,62 @@ components:
       - number
       - status
       - town
+    ComplianceCheck:
+      type: object
+      properties:
+        step:
+          enum:
+          - name
+          - office
+          - directors
+          - shareholders
+          - control
+          - sic
+          - identity
+          - review
+          - payment
+          type: string
+          x-spec-enum-id: 9cbd9d4b71fa0b9f
+        status:
+          enum:
+          - passed
+          - warning
+          - failed
+          type: string
+          x-spec-enum-id: 898655a0dd0ccad9
+        title:
+          type: string
+        detail:
+          type: string
+        person_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - detail
+      - person_id
+      - status
+      - step
+      - title
+    ConfirmStatementsRequest:
+      type: object
+      properties:
+        keys:
+          type: array
+          items:
+            enum:
+            - lawful_purpose
+            - memorandum
+            - directors_consent
+            - not_disqualified
+            - appropriate_addresses
+            - psc_consent
+            - no_psc
+            - compliance
+            type: string
+            x-spec-enum-id: 3f6c316d38845259
+      required:
+      - keys
     ControlPage:
       type: object
       properties:
@@ -1281,6 +2852,55 @@ components:
       - name
       - natures_of_control
       - notified_on
+    ConversationStatus:
+      type: object
+      properties:
+        order_id:
+          type: string
+          format: uuid
+        company_name:
+          type: string
+        role:
+          enum:
+          - founder
+          - agent
+          type: string
+          x-spec-enum-id: 33418db262a2c6a4
+          description: The caller's side.
+        is_closed:
+          type: boolean
+          description: The founder's account is deleted.
+        last_number:
+          type: integer
+        founder_read_number:
+          type: integer
+          description: The founder has read every message up to this number.
+        agent_read_number:
+          type: integer
+          description: An agent has read every message up to this number.
+      required:
+      - agent_read_number
+      - company_name
+      - founder_read_number
+      - is_closed
+      - last_number
+      - order_id
+      - role
+    CreateOrderRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+      required:
+      - id
+      - package
     Deadline:
       type: object
       properties:
@@ -1357,6 +2977,16 @@ components:
       - id
       - is_serious
       - page_count
+    FilingEntry:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+      required:
+      - label
+      - value
     FilingPage:
       type: object
       properties:
@@ -1385,6 +3015,112 @@ components:
       - next_page
       - retrieved_at
       - total_count
+    FilingSection:
+      type: object
+      properties:
+        title:
+          type: string
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilingEntry'
+      required:
+      - entries
+      - title
+    FilingSheet:
+      type: object
+      properties:
+        version:
+          type: integer
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComplianceCheck'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/FilingSection'
+      required:
+      - sections
+      - version
+      - warnings
+    FirstDeadline:
+      type: object
+      properties:
+        key:
+          enum:
+          - corporation_tax
+          - confirmation_statement
+          - accounts
+          type: string
+          x-spec-enum-id: a58fcb6c9ecb8748
+        title:
+          type: string
+        description:
+          type: string
+        due_on:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - description
+      - due_on
+      - key
+      - title
+    IdentityDecisionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The person's `version` on screen.
+        id_status:
+          enum:
+          - verified
+          - failed
+          type: string
+          x-spec-enum-id: a19e53ca556bbe98
+        reason:
+          type: string
+          maxLength: 1000
+      required:
+      - id_status
+      - version
+    ImageLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+          description: A signed link that expires in five minutes.
+      required:
+      - url
+    ImageMessageRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the sender; a repeat is stored once.
+        body:
+          type: string
+          default: ''
+          maxLength: 2000
+        image:
+          type: string
+          format: binary
+      required:
+      - id
+      - image
+    ImageSize:
+      type: object
+      properties:
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - height
+      - width
     InsolvencyCase:
       type: object
       properties:
@@ -1446,6 +3182,91 @@ components:
       required:
       - made_up_to
       - type
+    LegalStatement:
+      type: object
+      properties:
+        key:
+          enum:
+          - lawful_purpose
+          - memorandum
+          - directors_consent
+          - not_disqualified
+          - appropriate_addresses
+          - psc_consent
+          - no_psc
+          - compliance
+          type: string
+          x-spec-enum-id: 3f6c316d38845259
+        text:
+          type: string
+        confirmed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - confirmed_at
+      - key
+      - text
+    MessagePage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        conversation:
+          $ref: '#/components/schemas/ConversationStatus'
+      required:
+      - conversation
+      - items
+    NameCheck:
+      type: object
+      properties:
+        name:
+          type: string
+        error:
+          type: string
+          nullable: true
+        requirements:
+          type: array
+          items:
+            $ref: '#/components/schemas/NameRequirement'
+        status:
+          enum:
+          - available
+          - taken
+          - not_checked
+          type: string
+          x-spec-enum-id: 4660c9b9e7fd7721
+        conflict:
+          allOf:
+          - $ref: '#/components/schemas/CompanySummary'
+          nullable: true
+        sensitive_words:
+          type: array
+          items:
+            type: string
+      required:
+      - conflict
+      - error
+      - name
+      - requirements
+      - sensitive_words
+      - status
+    NameRequirement:
+      type: object
+      properties:
+        code:
+          type: string
+        description:
+          type: string
+        error:
+          type: string
+          nullable: true
+      required:
+      - code
+      - description
+      - error
     Officer:
       type: object
       properties:
@@ -1524,6 +3345,521 @@ components:
       - resigned_count
       - retrieved_at
       - total_count
+    Order:
+      type: object
+      description: What founder and agent both see.
+      properties:
+        id:
+          type: string
+          format: uuid
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        state:
+          enum:
+          - draft
+          - paid
+          - identity_review
+          - changes_requested
+          - awaiting_register
+          - incorporated
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b5948048e69d9113
+        proposed_name:
+          type: string
+        company_number:
+          type: string
+          nullable: true
+          readOnly: true
+        first_incomplete_step:
+          enum:
+          - name
+          - office
+          - directors
+          - shareholders
+          - control
+          - sic
+          - identity
+          - review
+          - payment
+          - null
+          type: string
+          x-spec-enum-id: 9cbd9d4b71fa0b9f
+          nullable: true
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        state_changed_at:
+          type: string
+          format: date-time
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        office:
+          $ref: '#/components/schemas/OrderAddress'
+        jurisdiction:
+          enum:
+          - england-wales
+          - wales
+          - scotland
+          - northern-ireland
+          - null
+          type: string
+          x-spec-enum-id: d96107aabe370566
+          nullable: true
+          readOnly: true
+        registered_email:
+          type: string
+        share_capital:
+          allOf:
+          - $ref: '#/components/schemas/ShareCapital'
+          readOnly: true
+        sic_codes:
+          type: array
+          items:
+            $ref: '#/components/schemas/SicCode'
+          readOnly: true
+        statements:
+          type: array
+          items:
+            $ref: '#/components/schemas/LegalStatement'
+          readOnly: true
+        warnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComplianceCheck'
+          readOnly: true
+        price:
+          allOf:
+          - $ref: '#/components/schemas/Price'
+          readOnly: true
+        payment:
+          allOf:
+          - $ref: '#/components/schemas/Payment'
+          nullable: true
+          readOnly: true
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEntry'
+        agent_requests:
+          type: array
+          items:
+            $ref: '#/components/schemas/AgentRequest'
+          readOnly: true
+        incorporated_on:
+          type: string
+          format: date
+          nullable: true
+        name_status:
+          enum:
+          - available
+          - taken
+          - not_checked
+          type: string
+          x-spec-enum-id: 4660c9b9e7fd7721
+        package_service_address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          nullable: true
+          readOnly: true
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderPerson'
+        steps:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepResult'
+          readOnly: true
+        compliance_checks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComplianceCheck'
+          readOnly: true
+        deadlines:
+          type: array
+          items:
+            $ref: '#/components/schemas/FirstDeadline'
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            enum:
+            - edit
+            - add_personal_code
+            - delete
+            - pay
+            - resubmit
+            - cancel
+            - view_certificate
+            type: string
+            x-spec-enum-id: 46ae701da9dbffa9
+          readOnly: true
+      required:
+      - agent_requests
+      - allowed_actions
+      - company_number
+      - compliance_checks
+      - created_at
+      - deadlines
+      - first_incomplete_step
+      - id
+      - incorporated_on
+      - jurisdiction
+      - name_status
+      - office
+      - package
+      - package_service_address
+      - paid_at
+      - payment
+      - people
+      - price
+      - proposed_name
+      - registered_email
+      - share_capital
+      - sic_codes
+      - state
+      - state_changed_at
+      - statements
+      - steps
+      - timeline
+      - updated_at
+      - version
+      - warnings
+    OrderAddress:
+      type: object
+      properties:
+        line_1:
+          type: string
+        line_2:
+          type: string
+        town:
+          type: string
+        postcode:
+          type: string
+        country:
+          type: string
+      required:
+      - country
+      - line_1
+      - line_2
+      - postcode
+      - town
+    OrderPerson:
+      type: object
+      description: A person as the founder sees them. Photo links are given while
+        the order is editable.
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        roles:
+          type: array
+          items:
+            enum:
+            - director
+            - shareholder
+            - psc
+            type: string
+            x-spec-enum-id: 2344796a4f7d5334
+        full_name:
+          type: string
+        forenames:
+          type: string
+        surname:
+          type: string
+        former_names:
+          type: string
+        dob:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+        country_of_residence:
+          type: string
+        home_address:
+          $ref: '#/components/schemas/OrderAddress'
+        service_address_source:
+          enum:
+          - registered_office
+          - home
+          - package
+          - other
+          type: string
+          x-spec-enum-id: 22f6da37380aa65b
+        service_address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          description: As entered for the source `other`.
+        resolved_service_address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          readOnly: true
+        shares_held:
+          type: integer
+        share_percent:
+          type: number
+          format: double
+          readOnly: true
+        declared_control:
+          type: array
+          items:
+            enum:
+            - right-to-appoint-and-remove-directors
+            - significant-influence-or-control
+            - significant-influence-or-control-as-trust
+            - significant-influence-or-control-as-firm
+            type: string
+            x-spec-enum-id: 5de5830bb15f0035
+        control_nature:
+          type: array
+          items:
+            type: string
+        control_descriptions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        id_status:
+          enum:
+          - pending
+          - verified
+          - failed
+          type: string
+          x-spec-enum-id: a39ded56dddf7571
+        id_failure_reason:
+          type: string
+        has_id_document:
+          type: boolean
+          readOnly: true
+        has_selfie:
+          type: boolean
+          readOnly: true
+        has_personal_code:
+          type: boolean
+          readOnly: true
+        id_document_url:
+          type: string
+          nullable: true
+          readOnly: true
+        selfie_url:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - control_descriptions
+      - control_nature
+      - country_of_residence
+      - declared_control
+      - dob
+      - forenames
+      - former_names
+      - full_name
+      - has_id_document
+      - has_personal_code
+      - has_selfie
+      - home_address
+      - id
+      - id_document_url
+      - id_failure_reason
+      - id_status
+      - nationality
+      - resolved_service_address
+      - roles
+      - selfie_url
+      - service_address
+      - service_address_source
+      - share_percent
+      - shares_held
+      - surname
+      - version
+    OrderSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        state:
+          enum:
+          - draft
+          - paid
+          - identity_review
+          - changes_requested
+          - awaiting_register
+          - incorporated
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b5948048e69d9113
+        proposed_name:
+          type: string
+        company_number:
+          type: string
+          nullable: true
+          readOnly: true
+        first_incomplete_step:
+          enum:
+          - name
+          - office
+          - directors
+          - shareholders
+          - control
+          - sic
+          - identity
+          - review
+          - payment
+          - null
+          type: string
+          x-spec-enum-id: 9cbd9d4b71fa0b9f
+          nullable: true
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+        updated_at:
+          type: string
+          format: date-time
+        state_changed_at:
+          type: string
+          format: date-time
+        paid_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - company_number
+      - created_at
+      - first_incomplete_step
+      - id
+      - package
+      - paid_at
+      - proposed_name
+      - state
+      - state_changed_at
+      - updated_at
+    OrderVersionRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The order's `version` on screen.
+      required:
+      - version
+    PackageList:
+      type: object
+      properties:
+        is_available:
+          type: boolean
+          description: False if no package can be bought.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackageOffer'
+      required:
+      - is_available
+      - items
+    PackageOffer:
+      type: object
+      properties:
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        name:
+          type: string
+        features:
+          type: array
+          items:
+            type: string
+        price:
+          $ref: '#/components/schemas/Price'
+        is_available:
+          type: boolean
+      required:
+      - features
+      - is_available
+      - name
+      - package
+      - price
+    PaginatedOrderSummaryList:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderSummary'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - items
+      - next_cursor
+    PatchedOrderInputRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        proposed_name:
+          type: string
+          maxLength: 500
+        office:
+          $ref: '#/components/schemas/AddressInputRequest'
+        jurisdiction:
+          enum:
+          - england-wales
+          - wales
+          - scotland
+          - northern-ireland
+          type: string
+          x-spec-enum-id: d96107aabe370566
+          description: If omitted, it follows the postcode.
+        registered_email:
+          type: string
+          maxLength: 254
+        nominal_value:
+          type: string
+          description: 'As typed: £1, 1.00 or 50p.'
+          maxLength: 20
+        sic_codes:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 4
+        people:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonChangeRequest'
+          description: Creates or updates these people and keeps the others.
     PatchedPreferencesRequest:
       type: object
       properties:
@@ -1538,6 +3874,356 @@ components:
           type: boolean
         alert_prefs:
           $ref: '#/components/schemas/AlertPreferenceChangesRequest'
+    PayOrderRequest:
+      type: object
+      properties:
+        idempotency_key:
+          type: string
+          format: uuid
+          description: Repeat it to retry; use a new one after a declined or cancelled
+            payment.
+        amount_pence:
+          type: integer
+          description: The total on screen. Nothing is charged if the price differs.
+      required:
+      - amount_pence
+      - idempotency_key
+    Payment:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - action_required
+          - succeeded
+          - declined
+          - cancelled
+          type: string
+          x-spec-enum-id: 2f5cde5c0c28fe02
+          description: '`pending` means that the result is not yet known.'
+        amount_pence:
+          type: integer
+        action_url:
+          type: string
+          nullable: true
+          readOnly: true
+        return_url:
+          type: string
+          readOnly: true
+        decline_reason:
+          type: string
+        refund:
+          allOf:
+          - $ref: '#/components/schemas/Refund'
+          nullable: true
+      required:
+      - action_url
+      - amount_pence
+      - decline_reason
+      - refund
+      - return_url
+      - status
+    Person:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        roles:
+          type: array
+          items:
+            enum:
+            - director
+            - shareholder
+            - psc
+            type: string
+            x-spec-enum-id: 2344796a4f7d5334
+        full_name:
+          type: string
+        forenames:
+          type: string
+        surname:
+          type: string
+        former_names:
+          type: string
+        dob:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+        country_of_residence:
+          type: string
+        home_address:
+          $ref: '#/components/schemas/OrderAddress'
+        service_address_source:
+          enum:
+          - registered_office
+          - home
+          - package
+          - other
+          type: string
+          x-spec-enum-id: 22f6da37380aa65b
+        service_address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          description: As entered for the source `other`.
+        resolved_service_address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          readOnly: true
+        shares_held:
+          type: integer
+        share_percent:
+          type: number
+          format: double
+          readOnly: true
+        declared_control:
+          type: array
+          items:
+            enum:
+            - right-to-appoint-and-remove-directors
+            - significant-influence-or-control
+            - significant-influence-or-control-as-trust
+            - significant-influence-or-control-as-firm
+            type: string
+            x-spec-enum-id: 5de5830bb15f0035
+        control_nature:
+          type: array
+          items:
+            type: string
+        control_descriptions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        id_status:
+          enum:
+          - pending
+          - verified
+          - failed
+          type: string
+          x-spec-enum-id: a39ded56dddf7571
+        id_failure_reason:
+          type: string
+        has_id_document:
+          type: boolean
+          readOnly: true
+        has_selfie:
+          type: boolean
+          readOnly: true
+        has_personal_code:
+          type: boolean
+          readOnly: true
+      required:
+      - control_descriptions
+      - control_nature
+      - country_of_residence
+      - declared_control
+      - dob
+      - forenames
+      - former_names
+      - full_name
+      - has_id_document
+      - has_personal_code
+      - has_selfie
+      - home_address
+      - id
+      - id_failure_reason
+      - id_status
+      - nationality
+      - resolved_service_address
+      - roles
+      - service_address
+      - service_address_source
+      - share_percent
+      - shares_held
+      - surname
+      - version
+    PersonChangeRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        roles:
+          type: array
+          items:
+            enum:
+            - director
+            - shareholder
+            - psc
+            type: string
+            x-spec-enum-id: 2344796a4f7d5334
+          description: '`psc` is derived, and ignored here.'
+        forenames:
+          type: string
+          maxLength: 50
+        surname:
+          type: string
+          maxLength: 160
+        former_names:
+          type: string
+          maxLength: 160
+        dob:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+          maxLength: 50
+        country_of_residence:
+          type: string
+          maxLength: 60
+        home_address:
+          $ref: '#/components/schemas/AddressInputRequest'
+        service_address_source:
+          enum:
+          - registered_office
+          - home
+          - package
+          - other
+          type: string
+          x-spec-enum-id: 22f6da37380aa65b
+        service_address:
+          $ref: '#/components/schemas/AddressInputRequest'
+        shares_held:
+          type: string
+          description: 'As typed: 1,000.'
+          maxLength: 20
+        declared_control:
+          type: array
+          items:
+            enum:
+            - right-to-appoint-and-remove-directors
+            - significant-influence-or-control
+            - significant-influence-or-control-as-trust
+            - significant-influence-or-control-as-firm
+            type: string
+            x-spec-enum-id: 5de5830bb15f0035
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+    PersonInputRequest:
+      type: object
+      description: An omitted field keeps its value.
+      properties:
+        roles:
+          type: array
+          items:
+            enum:
+            - director
+            - shareholder
+            - psc
+            type: string
+            x-spec-enum-id: 2344796a4f7d5334
+          description: '`psc` is derived, and ignored here.'
+        forenames:
+          type: string
+          maxLength: 50
+        surname:
+          type: string
+          maxLength: 160
+        former_names:
+          type: string
+          maxLength: 160
+        dob:
+          type: string
+          format: date
+          nullable: true
+        nationality:
+          type: string
+          maxLength: 50
+        country_of_residence:
+          type: string
+          maxLength: 60
+        home_address:
+          $ref: '#/components/schemas/AddressInputRequest'
+        service_address_source:
+          enum:
+          - registered_office
+          - home
+          - package
+          - other
+          type: string
+          x-spec-enum-id: 22f6da37380aa65b
+        service_address:
+          $ref: '#/components/schemas/AddressInputRequest'
+        shares_held:
+          type: string
+          description: 'As typed: 1,000.'
+          maxLength: 20
+        declared_control:
+          type: array
+          items:
+            enum:
+            - right-to-appoint-and-remove-directors
+            - significant-influence-or-control
+            - significant-influence-or-control-as-trust
+            - significant-influence-or-control-as-firm
+            type: string
+            x-spec-enum-id: 5de5830bb15f0035
+    PersonalCodeRequest:
+      type: object
+      properties:
+        personal_code:
+          type: string
+      required:
+      - personal_code
+    PhotoLinks:
+      type: object
+      properties:
+        version:
+          type: integer
+        id_document_url:
+          type: string
+          nullable: true
+          readOnly: true
+        selfie_url:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - id_document_url
+      - selfie_url
+      - version
+    PhotoUploadRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - id_document
+          - selfie
+          type: string
+          x-spec-enum-id: 6bd23f213d971c24
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - kind
+    PostcodeLocation:
+      type: object
+      properties:
+        postcode:
+          type: string
+        jurisdictions:
+          type: array
+          items:
+            enum:
+            - england-wales
+            - wales
+            - scotland
+            - northern-ireland
+            type: string
+            x-spec-enum-id: d96107aabe370566
+          description: Those that an office at the postcode can be in, the default
+            first.
+      required:
+      - jurisdictions
+      - postcode
     Practitioner:
       type: object
       properties:
@@ -1579,6 +4265,100 @@ components:
       - ceased_on
       - effective_from
       - name
+    Price:
+      type: object
+      properties:
+        fee_pence:
+          type: integer
+          description: The Companies House fee, which has no VAT.
+        service_pence:
+          type: integer
+        vat_pence:
+          type: integer
+        amount_pence:
+          type: integer
+          description: The total.
+      required:
+      - amount_pence
+      - fee_pence
+      - service_pence
+      - vat_pence
+    QueueCounts:
+      type: object
+      properties:
+        to_review:
+          type: integer
+        with_register:
+          type: integer
+        with_founder:
+          type: integer
+      required:
+      - to_review
+      - with_founder
+      - with_register
+    QueueEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        proposed_name:
+          type: string
+        package:
+          enum:
+          - standard
+          - pro
+          type: string
+          x-spec-enum-id: f29a02944d53a67f
+        state:
+          enum:
+          - draft
+          - paid
+          - identity_review
+          - changes_requested
+          - awaiting_register
+          - incorporated
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b5948048e69d9113
+        waiting_since:
+          type: string
+          format: date-time
+        director_count:
+          type: integer
+        unread_count:
+          type: integer
+        is_resubmitted:
+          type: boolean
+        has_sensitive_word:
+          type: boolean
+      required:
+      - director_count
+      - has_sensitive_word
+      - id
+      - is_resubmitted
+      - package
+      - proposed_name
+      - state
+      - unread_count
+      - waiting_since
+    QueuePage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueEntry'
+        next_cursor:
+          type: string
+          nullable: true
+        counts:
+          $ref: '#/components/schemas/QueueCounts'
+      required:
+      - counts
+      - items
+      - next_cursor
     ReadAlertsRequest:
       type: object
       properties:
@@ -1592,6 +4372,22 @@ components:
           type: string
           format: date-time
           description: Marks every alert whose `detected_at` is no later than this.
+    Refund:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - succeeded
+          type: string
+          x-spec-enum-id: b7f885e86713be9c
+        refunded_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - refunded_at
+      - status
     RegisteredOffice:
       type: object
       properties:
@@ -1613,6 +4409,28 @@ components:
       - is_disputed
       - is_undeliverable
       - town
+    RejectionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+    RequestChangesRequest:
+      type: object
+      properties:
+        version:
+          type: integer
+          description: The order's `version` on screen.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
+      - version
     RiskIndicator:
       type: object
       properties:
@@ -1730,12 +4548,34 @@ components:
           description: 'Sent as `Authorization: Bearer <token>`.'
         user:
           $ref: '#/components/schemas/Account'
-        is_new_account:
-          type: boolean
       required:
-      - is_new_account
       - token
       - user
+    ShareCapital:
+      type: object
+      properties:
+        shares:
+          type: integer
+        nominal_pence:
+          type: integer
+          nullable: true
+        total_text:
+          type: string
+          description: The total nominal value, such as £100.00.
+      required:
+      - nominal_pence
+      - shares
+      - total_text
+    SicCode:
+      type: object
+      properties:
+        code:
+          type: string
+        title:
+          type: string
+      required:
+      - code
+      - title
     Status:
       type: object
       properties:
@@ -1755,6 +4595,48 @@ components:
       - key
       - label
       - tone
+    StepProblem:
+      type: object
+      properties:
+        person_id:
+          type: string
+          format: uuid
+          nullable: true
+        field:
+          type: string
+          description: A dotted request field, such as office.postcode.
+        message:
+          type: string
+      required:
+      - field
+      - message
+      - person_id
+    StepResult:
+      type: object
+      properties:
+        step:
+          enum:
+          - name
+          - office
+          - directors
+          - shareholders
+          - control
+          - sic
+          - identity
+          - review
+          - payment
+          type: string
+          x-spec-enum-id: 9cbd9d4b71fa0b9f
+        is_complete:
+          type: boolean
+        problems:
+          type: array
+          items:
+            $ref: '#/components/schemas/StepProblem'
+      required:
+      - is_complete
+      - problems
+      - step
     Term:
       type: object
       properties:
@@ -1765,6 +4647,38 @@ components:
       required:
       - key
       - label
+    TimelineEntry:
+      type: object
+      properties:
+        state:
+          enum:
+          - draft
+          - paid
+          - identity_review
+          - changes_requested
+          - awaiting_register
+          - incorporated
+          - rejected
+          - cancelled
+          type: string
+          x-spec-enum-id: b5948048e69d9113
+        actor_role:
+          enum:
+          - founder
+          - agent
+          - system
+          type: string
+          x-spec-enum-id: 929c762f4ea5b043
+        reason:
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+      required:
+      - actor_role
+      - occurred_at
+      - reason
+      - state
     UnreadCount:
       type: object
       properties:

@@ -1,0 +1,1 @@
+"""Rules about a whole application. They read orders and people, and write nothing."""
