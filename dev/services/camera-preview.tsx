@@ -28,6 +28,14 @@ export function CameraPreview({ ref, facing, onReady }: CameraPreviewProps): Rea
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${SCENES[facing]}</svg>`;
   const uri = `data:image/svg+xml,${encodeURIComponent(svg)}`;
   useEffect(onReady, [onReady]);
-  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri, width: WIDTH, height: HEIGHT }) }));
-  return <img alt="" src={uri} style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }} />;
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => ({ uri, width: WIDTH, height: HEIGHT }),
+  }));
+  return (
+    <img
+      alt=""
+      src={uri}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+    />
+  );
 }

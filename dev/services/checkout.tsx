@@ -1,16 +1,13 @@
 import type { CheckoutService } from '@/lib/services/checkout';
 
-/** Stands in for the system browser sheet with a dialog that frames the checkout page. */
+const POLL_INTERVAL_MS = 200;
+
+/** Stands in for the system browser sheet with a pop-up window. */
 export const browserCheckoutService: CheckoutService = {
-  openCheckout(url) {
-    const dialog = document.createElement('dialog');
-    dialog.style.cssText = 'width: min(92vw, 420px); padding: 0; border: 0; border-radius: 16px';
-    dialog.innerHTML = `
-      <form method="dialog"><button style="margin: 8px; padding: 12px">Close checkout</button></form>
-      <iframe title="Checkout" style="display: block; width: 100%; height: 70vh; border: 0"></iframe>`;
-    dialog.querySelector('iframe')?.setAttribute('src', url);
-    document.body.append(dialog);
-    dialog.showModal();
-    return new Promise((resolve) => dialog.addEventListener('close', () => resolve(dialog.remove())));
+  async openCheckout(url) {
+    const popup = window.open(url, 'checkout', 'width=420,height=640');
+    while (popup && !popup.closed) {
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
   },
 };

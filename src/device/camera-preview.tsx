@@ -14,5 +14,13 @@ export function CameraPreview({ ref, facing, onReady, onError }: CameraPreviewPr
     },
   }));
 
-  return <CameraView ref={cameraRef} facing={facing} onCameraReady={onReady} onMountError={onError} style={StyleSheet.absoluteFill} />;
+  return (
+    <CameraView
+      ref={cameraRef}
+      facing={facing}
+      onCameraReady={onReady}
+      onMountError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

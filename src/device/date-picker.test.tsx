@@ -16,10 +16,20 @@ function openPicker(initialDate: string) {
   const onSelect = jest.fn();
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <DatePicker isVisible title="Date of birth" initialDate={initialDate} maximumDate="2027-01-10" onSelect={onSelect} onClose={jest.fn()} />
+      <DatePicker
+        isVisible
+        title="Date of birth"
+        initialDate={initialDate}
+        maximumDate="2027-01-10"
+        onSelect={onSelect}
+        onClose={jest.fn()}
+      />
     </SafeAreaInsetsContext>,
   );
-  const options: any = Platform.OS === 'android' ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0] : screen.getByTestId('date-picker').props;
+  const options: any =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.getByTestId('date-picker').props;
   return { options, onSelect };
 }
 
@@ -37,7 +47,9 @@ describe.each([-12, -8, 0, 5.5, 14])('on a device at UTC offset %d', (offsetHour
   it('opens on the stored birth date', () => {
     const { options } = openPicker('2008-02-29');
 
-    expect(options.value.toLocaleDateString('en-GB', { timeZone: options.timeZoneName })).toBe('29/02/2008');
+    expect(options.value.toLocaleDateString('en-GB', { timeZone: options.timeZoneName })).toBe(
+      '29/02/2008',
+    );
   });
 
   it.each(['00:00', '23:59'])('reports the day that was picked at %s', (time) => {

@@ -20,7 +20,13 @@ function toCalendarDate(instant: Date): string {
   return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
-function AndroidDatePicker({ initialDate, maximumDate, isVisible, onSelect, onClose }: DatePickerProps): null {
+function AndroidDatePicker({
+  initialDate,
+  maximumDate,
+  isVisible,
+  onSelect,
+  onClose,
+}: DatePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -39,11 +45,23 @@ function AndroidDatePicker({ initialDate, maximumDate, isVisible, onSelect, onCl
   return null;
 }
 
-function IosDatePicker({ title, initialDate, maximumDate, isVisible, onSelect, onClose }: DatePickerProps): ReactElement {
+function IosDatePicker({
+  title,
+  initialDate,
+  maximumDate,
+  isVisible,
+  onSelect,
+  onClose,
+}: DatePickerProps): ReactElement {
   const colorScheme = use(ColorSchemeContext);
   const [date, setDate] = useState(initialDate);
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={onClose} footer={<ActionButton label="Done" onPress={() => onSelect(date)} />}>
+    <BottomSheet
+      isVisible={isVisible}
+      title={title}
+      onClose={onClose}
+      footer={<ActionButton label="Done" onPress={() => onSelect(date)} />}
+    >
       <DateTimePicker
         testID="date-picker"
         mode="date"

@@ -18,7 +18,8 @@ export const nativeMediaService: MediaService = {
   CameraPreview,
   DatePicker,
   getCameraPermission: async () => toCameraPermission(await Camera.getCameraPermissionsAsync()),
-  requestCameraPermission: async () => toCameraPermission(await Camera.requestCameraPermissionsAsync()),
+  requestCameraPermission: async () =>
+    toCameraPermission(await Camera.requestCameraPermissionsAsync()),
 
   async pickImage() {
     const result = await launchImageLibraryAsync({ mediaTypes: 'images', exif: false });
@@ -41,5 +42,6 @@ export const nativeMediaService: MediaService = {
   },
 
   // React Native's FormData streams a file that is described by this object.
-  createFormPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }) as unknown as Blob,
+  createFormPart: async ({ uri, name, mimeType }) =>
+    ({ uri, name, type: mimeType }) as unknown as Blob,
 };

@@ -1,7 +1,13 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { TextInput } from 'react-native';
 
-import type { CameraPermission, CameraPreviewProps, DatePickerProps, LocalFile, LocalImage } from '@/lib/services/media';
+import type {
+  CameraPermission,
+  CameraPreviewProps,
+  DatePickerProps,
+  LocalFile,
+  LocalImage,
+} from '@/lib/services/media';
 
 export function createFakeMediaService() {
   /** The URIs of the files that the app has created and not deleted. */
@@ -25,11 +31,16 @@ export function createFakeMediaService() {
       useImperativeHandle(ref, () => ({ takePhoto: createImage }));
       return null;
     },
-    DatePicker: ({ isVisible, onSelect }: DatePickerProps) => isVisible && <TextInput aria-label="Date" onChangeText={onSelect} />,
+    DatePicker: ({ isVisible, onSelect }: DatePickerProps) =>
+      isVisible && <TextInput aria-label="Date" onChangeText={onSelect} />,
     getCameraPermission: jest.fn(async (): Promise<CameraPermission> => 'granted'),
     requestCameraPermission: jest.fn(async (): Promise<CameraPermission> => 'granted'),
     pickImage: jest.fn<Promise<LocalImage | null>, []>(createImage),
-    resizeImage: jest.fn(async (_image: LocalImage, _maxSide: number) => ({ uri: createFile(), name: 'photo.jpg', mimeType: 'image/jpeg' })),
+    resizeImage: jest.fn(async (_image: LocalImage, _maxSide: number) => ({
+      uri: createFile(),
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+    })),
     deleteFile: (uri: string) => void files.delete(uri),
     createFormPart: async (file: LocalFile) => new Blob([file.uri]),
   };
