@@ -30,7 +30,10 @@ TEMPLATES: dict[str, tuple[str, ...]] = {
     ),
     r"confirmation-statement-with-no-updates": ("Confirmation statement, no changes",),
     r"confirmation-statement-with-updates": ("Confirmation statement, with changes",),
-    r"annual-return(?!.*(amend|second))": ("Annual return to {made_up_date}", "Annual return"),
+    r"annual-return-(company|limited|overseas)": (
+        "Annual return to {made_up_date}",
+        "Annual return",
+    ),
     r"change-registered-office-address": (
         "Registered office moved to {new_address}",
         "Registered office moved",
@@ -41,6 +44,7 @@ TEMPLATES: dict[str, tuple[str, ...]] = {
     r"incorporation-(company|community-interest-company)": ("Company incorporated",),
     r"incorporation-limited-liability-partnership": ("Partnership incorporated",),
     r"certificate-change-of-name-company": ("Company name changed",),
+    r"certificate-change-of-name-re-registration": ("Re-registered as another type of company",),
     r"(re-registration-)?memorandum-articles": ("Memorandum and articles",),
     r"capital-allotment-shares": ("New shares issued",),
     r"capital-cancellation-shares": ("Shares cancelled",),
@@ -66,10 +70,13 @@ TEMPLATES: dict[str, tuple[str, ...]] = {
     r"withdrawal-of-a-person-with-significant-control-statement": (
         "Statement about who controls the company withdrawn",
     ),
-    r"gazette-notice-(?P<kind>compulsory|voluntary)": ("Public notice of {kind} strike-off",),
-    r"gazette-dissolved-(?P<kind>compulsory|voluntary)": ("Dissolved by {kind} strike-off",),
+    # The register spells "compulsory" in two ways.
+    r"gazette-notice-compuls": ("Public notice of compulsory strike-off",),
+    r"gazette-dissolved-compuls": ("Dissolved by compulsory strike-off",),
+    r"gazette-notice-voluntary": ("Public notice of voluntary strike-off",),
+    r"gazette-dissolved-voluntary": ("Dissolved by voluntary strike-off",),
     r"gazette-dissolved-liquidation": ("Dissolved after liquidation",),
-    r"gazette-filings-brought-up-to-date": ("Strike-off stopped",),
+    r"gazette-filings-brought-up-to-date|.*strike-off-discontinued": ("Strike-off stopped",),
     r"dissolution-application-strike-off": ("Applied to be struck off",),
     r"dissolution-withdrawal-application-strike-off": ("Strike-off application withdrawn",),
     r"dissol\w+-(compulsory|voluntary)-strike-off-suspended": ("Strike-off paused",),
@@ -93,14 +100,19 @@ PROCEDURE_PREFIXES = {
     "liquidation-compulsory-": "Compulsory liquidation",
     "liquidation-receiver-": "Receivership",
     "liquidation-moratorium-": "Moratorium",
+    "liquidation-administration-": "Administration",
+    "liquidation-all-": "Insolvency",
     "liquidation-": "Insolvency",
+    "mortgage-charge-": "Charge",
     "mortgage-": "Charge",
     "capital-": "Shares",
     "resolution-": "Resolution",
 }
 # These suffixes only list the values that accompany the key.
 VALUE_SUFFIX = re.compile(r"-with-(?:[a-z]+-)*(?:date|name|number|address|details|attached)\b.*")
-SERIOUS_KEY = re.compile(r"liquidation-|gazette-(notice|dissolved)|dissolution-application")
+SERIOUS_KEY = re.compile(
+    r"liquidation-|gazette-(notice|dissolved)|dissolution-application|dissolved-company"
+)
 
 
 def read_values(filing: Mapping[str, Any]) -> dict[str, str]:

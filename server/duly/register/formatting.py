@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from typing import Any
 
 ACRONYMS = {"cic", "cva", "eea", "eeig", "icvc", "llp", "plc", "psc", "sail", "se", "uk", "ukeig"}
+PROPER_NOUNS = {"england", "europaea", "ireland", "northern", "scotland", "scottish", "wales"}
 ADDRESS_PARTS = ("address_line_2", "locality", "region", "postal_code", "country")
 ROMAN_SUFFIXES = {"II", "III", "IV"}
 LETTER_RUN = re.compile(r"[^\W\d_]+")
@@ -15,10 +16,16 @@ def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
+def recase_key_word(word: str) -> str:
+    if word in ACRONYMS:
+        return word.upper()
+    return word.capitalize() if word in PROPER_NOUNS else word
+
+
 def humanize_key(key: str) -> str:
     """Return wording for an enumeration `key` that has none of its own."""
     words = re.split(r"[-_\s]+", key.strip())
-    return capitalize_first(" ".join(word.upper() if word in ACRONYMS else word for word in words))
+    return capitalize_first(" ".join(map(recase_key_word, words)))
 
 
 def format_date(value: datetime.date) -> str:
@@ -29,7 +36,7 @@ def format_count(count: int, noun: str) -> str:
     return f"{count:,} {noun}" + ("" if count == 1 else "s")
 
 
-def recase_word(match: re.Match[str]) -> str:
+def recase_name_word(match: re.Match[str]) -> str:
     word = match[0]
     if not word.isupper() or word in ROMAN_SUFFIXES:
         return word
@@ -42,7 +49,7 @@ def format_person_name(name: str) -> str:
     """Return "Priya Nair" for "NAIR, Priya" or "Priya NAIR", and put a trailing title first."""
     surname, *rest = (part.strip() for part in name.split(",", maxsplit=2))
     ordered = " ".join(part for part in [*reversed(rest), surname] if part)
-    return LETTER_RUN.sub(recase_word, ordered)
+    return LETTER_RUN.sub(recase_name_word, ordered)
 
 
 def format_address(address: Mapping[str, Any]) -> str:
