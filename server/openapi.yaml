@@ -965,8 +965,7 @@ paths:
   /me:
     get:
       operationId: get_account
-      description: Reads and updates `/me`. `duly.privacy` adds DELETE and mounts
-        the path.
+      description: The signed-in user's account.
       tags:
       - me
       security:
@@ -992,8 +991,7 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
     patch:
       operationId: update_preferences
-      description: Reads and updates `/me`. `duly.privacy` adds DELETE and mounts
-        the path.
+      description: The signed-in user's account.
       tags:
       - me
       requestBody:
@@ -1009,6 +1007,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Account'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: delete_account
+      description: The signed-in user's account.
+      tags:
+      - me
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me/deletion-preview:
+    get:
+      operationId: get_deletion_preview
+      tags:
+      - me
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionPreview'
           description: ''
         4XX:
           description: Refused
@@ -1869,6 +1915,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /retention-policy:
+    get:
+      operationId: get_retention_policy
+      tags:
+      - retention-policy
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RetentionPolicy'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /sic-codes:
     get:
       operationId: search_sic_codes
@@ -1919,7 +1991,7 @@ paths:
               schema:
                 type: array
                 items:
-                  $ref: '#/components/schemas/UnreadCount'
+                  $ref: '#/components/schemas/UnreadMessageCount'
           description: ''
         4XX:
           description: Refused
@@ -2077,6 +2149,31 @@ components:
         country:
           type: string
           maxLength: 60
+    AffectedOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        proposed_name:
+          type: string
+        amount_pence:
+          type: integer
+        outcome:
+          enum:
+          - delete
+          - settle_payment
+          - cancel_and_refund
+          - complete
+          - retain
+          type: string
+          x-spec-enum-id: 834872babf20e796
+          readOnly: true
+      required:
+      - amount_pence
+      - id
+      - outcome
+      - proposed_name
     AgentOrder:
       type: object
       description: What founder and agent both see.
@@ -2917,6 +3014,18 @@ components:
       - due_on
       - is_overdue
       - last_made_up_to
+    DeletionPreview:
+      type: object
+      properties:
+        record_retention_years:
+          type: integer
+        orders:
+          type: array
+          items:
+            $ref: '#/components/schemas/AffectedOrder'
+      required:
+      - orders
+      - record_retention_years
     DeviceRequest:
       type: object
       properties:
@@ -4431,6 +4540,13 @@ components:
       required:
       - reason
       - version
+    RetentionPolicy:
+      type: object
+      properties:
+        record_retention_years:
+          type: integer
+      required:
+      - record_retention_years
     RiskIndicator:
       type: object
       properties:
@@ -4686,6 +4802,17 @@ components:
           type: integer
           description: Counts up to 100.
       required:
+      - unread_count
+    UnreadMessageCount:
+      type: object
+      properties:
+        order_id:
+          type: string
+          format: uuid
+        unread_count:
+          type: integer
+      required:
+      - order_id
       - unread_count
     Watch:
       type: object

@@ -1,0 +1,104 @@
+"""Handles the frames that a client sends over the WebSocket. Everything here is synchronous."""
+
+from collections.abc import Callable
+from contextlib import suppress
+from typing import Any
+
+from rest_framework import serializers
+from rest_framework.exceptions import ValidationError
+
+from duly.accounts.authentication import BearerTokenAuthentication
+from duly.accounts.models import User
+from duly.chat import selectors, services
+from duly.chat.serializers import (
+    ChatMessageSerializer,
+    ConversationStatusSerializer,
+    MessageBodyField,
+    MessageNumberField,
+)
+from duly.core.errors import ConflictError, NotFoundError, convert_validation_error
+from duly.core.requests import validate_input
+
+Frame = dict[str, Any]
+
+
+class AuthenticateFrameSerializer(serializers.Serializer[Any]):
+    type = serializers.ChoiceField(["authenticate"])
+    token = serializers.CharField()
+
+
+class HeartbeatFrameSerializer(serializers.Serializer[Any]):
+    order_id = serializers.UUIDField(allow_null=True, default=None)
+
+
+class MessageIdSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+
+
+class SendFrameSerializer(serializers.Serializer[Any]):
+    order_id = serializers.UUIDField()
+    body = MessageBodyField()
+
+
+class ReadFrameSerializer(serializers.Serializer[Any]):
+    order_id = serializers.UUIDField()
+    number = MessageNumberField()
+
+
+def read_token(frame: Frame) -> str:
+    token: str = validate_input(AuthenticateFrameSerializer, frame)["token"]
+    return token
+
+
+def authenticate_token(token: str) -> User:
+    """Return the token's user as stored now, or raise `AuthenticationFailed`."""
+    user: User = BearerTokenAuthentication().authenticate_credentials(token.encode())[0]
+    return user
+
+
+def handle_heartbeat(user: User, frame: Frame) -> Frame:
+    """Reply with the status of the chat that the client has open, which exposes missed events."""
+    order_id = validate_input(HeartbeatFrameSerializer, frame)["order_id"]
+    status = None
+    if order_id is not None:
+        with suppress(NotFoundError):
+            conversation = selectors.get_conversation(user=user, order_id=order_id)
+            status = selectors.get_conversation_status(conversation)
+    return {
+        "type": "heartbeat",
+        "conversation": ConversationStatusSerializer(status).data if status else None,
+    }
+
+
+def handle_send(user: User, frame: Frame) -> Frame:
+    """Reply directly, so that the acknowledgement does not depend on Redis."""
+    message_id = validate_input(MessageIdSerializer, frame)["id"]
+    rejection = {"type": "message.rejected", "id": str(message_id)}
+    try:
+        fields = validate_input(SendFrameSerializer, frame)
+        message = services.send_message(sender=user, message_id=message_id, **fields)
+    except ValidationError as error:
+        return rejection | {"error": convert_validation_error(error).serialize()}
+    except (NotFoundError, ConflictError) as error:
+        return rejection | {"error": error.serialize()}
+    return {"type": "message.accepted", "message": ChatMessageSerializer(message).data}
+
+
+def handle_read(user: User, frame: Frame) -> None:
+    with suppress(NotFoundError):
+        services.mark_messages_read(reader=user, **validate_input(ReadFrameSerializer, frame))
+
+
+FRAME_HANDLERS: dict[str, Callable[[User, Frame], Frame | None]] = {
+    "heartbeat": handle_heartbeat,
+    "message.send": handle_send,
+    "message.read": handle_read,
+}
+
+
+def handle_frame(user: User, frame: Frame) -> Frame | None:
+    """Return the reply to `frame`, if it has one. A malformed frame raises `ValidationError`."""
+    handler = FRAME_HANDLERS.get(str(frame.get("type")))
+    if handler is None:
+        raise ValidationError("frame has an unknown type")
+    return handler(user, frame)
