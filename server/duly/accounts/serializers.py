@@ -71,4 +71,3 @@ class AccountSerializer(serializers.Serializer[User]):
 class SessionSerializer(serializers.Serializer[Session]):
     token = serializers.CharField(help_text="Sent as `Authorization: Bearer <token>`.")
     user = AccountSerializer()
-    is_new_account = serializers.BooleanField()

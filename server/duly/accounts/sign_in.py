@@ -24,7 +24,6 @@ CODE_LENGTH = 6
 class Session:
     token: str
     user: User
-    is_new_account: bool
 
 
 def generate_code() -> str:
@@ -99,6 +98,6 @@ def build_mismatch_error(remaining_attempts: int) -> ApplicationError:
 
 
 def create_session(email: str) -> Session:
-    user, is_new_account = User.objects.get_or_create(email=email)
+    user, _ = User.objects.get_or_create(email=email)
     _, token = AuthToken.objects.create(user)
-    return Session(token=token, user=user, is_new_account=is_new_account)
+    return Session(token=token, user=user)

@@ -1,5 +1,9 @@
 from django.urls import path
 
-from duly.accounts.views import AccountView
+from duly.privacy.views import DeletableAccountView, DeletionPreviewView, RetentionPolicyView
 
-urlpatterns = [path("me", AccountView.as_view())]
+urlpatterns = [
+    path("me", DeletableAccountView.as_view()),
+    path("me/deletion-preview", DeletionPreviewView.as_view()),
+    path("retention-policy", RetentionPolicyView.as_view()),
+]

@@ -1,5 +1,3 @@
-import socket
-
 from rest_framework.test import APIClient
 
 EMAIL = "sam@example.com"
@@ -15,8 +13,3 @@ def post_verification(code, email=EMAIL):
 
 def get_wrong_code(code):
     return str((int(code) + 1) % 1_000_000).zfill(6)
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server:
-        return server.getsockname()[1]

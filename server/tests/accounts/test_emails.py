@@ -2,7 +2,8 @@ import pytest
 from aiosmtpd.controller import Controller
 
 from dev.mail_sink import SignInCodeHandler
-from tests.accounts.support import EMAIL, find_free_port, post_code_request, post_verification
+from tests.accounts.support import EMAIL, post_code_request, post_verification
+from tests.processes import find_free_port
 
 pytestmark = pytest.mark.django_db
 
