@@ -1,0 +1,40 @@
+import type { Watch } from '@/api/generated';
+import { useChangeWatch } from '@/api/watches';
+import { usePush } from '@/context/push';
+import { useSnackbar } from '@/context/snackbar';
+import { playHaptic } from '@/lib/haptics';
+
+interface WatchActions {
+  follow: (watch: Watch) => void;
+  unfollow: (watch: Watch) => void;
+  /** Unfollows, and offers an Undo that puts the row back at `index`. */
+  removeWithUndo: (watch: Watch, index: number) => void;
+}
+
+export function useWatchActions(): WatchActions {
+  const showSnackbar = useSnackbar();
+  const { offerNotifications } = usePush();
+  const changeWatch = useChangeWatch({
+    onSaved: ({ action }) => {
+      if (action === 'follow') void offerNotifications('follow');
+    },
+    onFailed: (error, { action }) => {
+      playHaptic('error');
+      showSnackbar({ message: `Couldn't ${action} this company. ${error.message}` });
+    },
+  });
+
+  function removeWithUndo(watch: Watch, index: number): void {
+    changeWatch({ action: 'unfollow', watch });
+    showSnackbar({
+      message: `Removed ${watch.company_name}`,
+      action: { label: 'Undo', onPress: () => changeWatch({ action: 'follow', watch, index }) },
+    });
+  }
+
+  return {
+    follow: (watch) => changeWatch({ action: 'follow', watch, index: 0 }),
+    unfollow: (watch) => changeWatch({ action: 'unfollow', watch }),
+    removeWithUndo,
+  };
+}

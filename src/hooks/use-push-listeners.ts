@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { ALERTS_KEY } from '@/api/alerts';
+import { ACCOUNT_SCOPE } from '@/api/query-client';
+import { WATCHES_KEY } from '@/api/watches';
+import { useAuth } from '@/context/auth';
+import { useDeviceServices } from '@/context/device-services';
+import { useOpenAlert } from '@/hooks/use-open-alert';
+import { parsePushPayload, type PushPayload } from '@/lib/push-payload';
+
+function getAffectedQueryKeys(payload: PushPayload): readonly (readonly unknown[])[] {
+  if (payload.type !== 'alert') return [[ACCOUNT_SCOPE, 'orders']];
+  return [ALERTS_KEY, WATCHES_KEY, ['companies', payload.company_number]];
+}
+
+/** Refetches what a push is about, and opens its screen when it is tapped. */
+export function usePushListeners(): void {
+  const { push } = useDeviceServices();
+  const { requireSignIn } = useAuth();
+  const queryClient = useQueryClient();
+  const openAlert = useOpenAlert();
+
+  function refetchAffectedQueries(payload: PushPayload): void {
+    for (const queryKey of getAffectedQueryKeys(payload)) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  const handlePush = useEffectEvent((data: unknown) => {
+    const payload = parsePushPayload(data);
+    if (payload) refetchAffectedQueries(payload);
+  });
+
+  const handleTap = useEffectEvent((data: unknown) => {
+    const payload = parsePushPayload(data);
+    if (!payload) return;
+    if (payload.type === 'alert') {
+      openAlert({ ...payload, id: payload.alert_id });
+      return;
+    }
+    refetchAffectedQueries(payload);
+    const pathname = payload.type === 'chat' ? '/orders/[id]/chat' : '/orders/[id]';
+    requireSignIn(() => router.navigate({ pathname, params: { id: payload.order_id } }));
+  });
+
+  useEffect(() => push.subscribeToPushes((data) => handlePush(data)), [push]);
+  useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);
+}
