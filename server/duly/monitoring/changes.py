@@ -126,6 +126,6 @@ def describe_resignation(officer: Officer) -> Change:
 
 
 def format_role(officer: Officer) -> str:
-    """Return the role for the middle of a sentence. Acronyms such as LLP keep their case."""
+    """Return the role for the middle of a sentence. Acronyms such as CIC keep their case."""
     words = officer.role.label.split()
     return " ".join(word if word.isupper() else word.lower() for word in words)

@@ -20,7 +20,7 @@ SAVE_INTERVAL_SECONDS = 1
 
 
 class StreamProcessor:
-    """Processes the messages of one connection, which starts at `timepoint`."""
+    """Processes the messages of one connection, which repeats the event at `timepoint` first."""
 
     def __init__(self, stream: Stream) -> None:
         self.stream = stream
@@ -35,8 +35,7 @@ class StreamProcessor:
     def process_message(self, message: StreamEvent | Heartbeat) -> None:
         if isinstance(message, Heartbeat):
             self.process_heartbeat()
-        elif message.timepoint != self.timepoint:
-            # A resumed connection starts by repeating the event at the stored timepoint.
+        else:
             self.process_event(message)
 
     def process_heartbeat(self) -> None:
