@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, type ReactElement } from 'react';
 
 import { createOfflineError, parseApiError } from '@/api/errors';
-import type { DocumentService, DownloadOptions, PdfViewerProps, PickedPdf } from '@/lib/services/documents';
+import type { DocumentService, DownloadOptions, PdfViewerProps } from '@/lib/services/documents';
+import type { LocalFile } from '@/lib/services/media';
 
 async function countPages(uri: string): Promise<number> {
   const content = await (await fetch(uri)).text();
@@ -14,7 +15,13 @@ function PdfViewer({ uri, backgroundColor, onPageChange, onError }: PdfViewerPro
   useEffect(() => {
     countPages(uri).then((pageCount) => onPageChange(1, pageCount), onError);
   }, [uri, onPageChange, onError]);
-  return <iframe title="PDF document" src={`${uri}#toolbar=0&view=FitH`} style={{ flex: 1, border: 0, backgroundColor }} />;
+  return (
+    <iframe
+      title="PDF document"
+      src={`${uri}#toolbar=0&view=FitH`}
+      style={{ flex: 1, border: 0, backgroundColor }}
+    />
+  );
 }
 
 async function downloadPdf(url: string, { signal }: DownloadOptions): Promise<string> {
@@ -42,9 +49,9 @@ async function sharePdf(uri: string, fileName: string): Promise<void> {
   printWindow.print();
 }
 
-async function pickPdf(): Promise<PickedPdf | null> {
-  const file = (await getDocumentAsync({ type: 'application/pdf' })).assets?.[0]?.file;
-  return file ? { name: file.name, formPart: file } : null;
+async function pickPdf(): Promise<LocalFile | null> {
+  const asset = (await getDocumentAsync({ type: 'application/pdf' })).assets?.[0];
+  return asset ? { uri: asset.uri, name: asset.name, mimeType: 'application/pdf' } : null;
 }
 
 export const browserDocumentService: DocumentService = {

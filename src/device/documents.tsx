@@ -9,7 +9,8 @@ import Pdf from 'react-native-pdf';
 
 import { createOfflineError, parseApiError } from '@/api/errors';
 import { PAGE_MARGINS, PAGE_SIZE } from '@/lib/report/page-size';
-import type { DocumentService, DownloadOptions, PdfViewerProps, PickedPdf } from '@/lib/services/documents';
+import type { DocumentService, DownloadOptions, PdfViewerProps } from '@/lib/services/documents';
+import type { LocalFile } from '@/lib/services/media';
 
 const PDF_TYPE = 'application/pdf';
 /** The longest wait for the next bytes, not for the whole file. */
@@ -70,12 +71,16 @@ async function sharePdf(uri: string, fileName: string): Promise<void> {
   await shareAsync(copy.uri, { mimeType: PDF_TYPE, UTI: 'com.adobe.pdf', dialogTitle: fileName });
 }
 
-async function pickPdf(): Promise<PickedPdf | null> {
+async function pickPdf(): Promise<LocalFile | null> {
   const asset = (await getDocumentAsync({ type: PDF_TYPE })).assets?.[0];
-  if (!asset) return null;
-  // React Native's FormData takes this descriptor where a browser's takes a Blob.
-  const formPart = { uri: asset.uri, name: asset.name, type: PDF_TYPE } as unknown as Blob;
-  return { name: asset.name, formPart };
+  return asset ? { uri: asset.uri, name: asset.name, mimeType: PDF_TYPE } : null;
 }
 
-export const nativeDocumentService: DocumentService = { PdfViewer, downloadPdf, createPdf, sharePdf, deleteFile, pickPdf };
+export const nativeDocumentService: DocumentService = {
+  PdfViewer,
+  downloadPdf,
+  createPdf,
+  sharePdf,
+  deleteFile,
+  pickPdf,
+};

@@ -1,7 +1,9 @@
 import { buildPdfFileName } from '@/lib/file-name';
 
 it('joins the subject and its details', () => {
-  expect(buildPdfFileName('ACME JOINERY LIMITED', '08412207', '2027-01-10')).toBe('ACME JOINERY LIMITED 08412207 2027-01-10.pdf');
+  expect(buildPdfFileName('ACME JOINERY LIMITED', '08412207', '2027-01-10')).toBe(
+    'ACME JOINERY LIMITED 08412207 2027-01-10.pdf',
+  );
 });
 
 it.each([

@@ -11,13 +11,20 @@ function FakePdfViewer({ onPageChange }: PdfViewerProps) {
   return <View testID="pdf-viewer" />;
 }
 
-export function createFakeDocumentService(): jest.Mocked<Omit<DocumentService, 'PdfViewer'>> & Pick<DocumentService, 'PdfViewer'> {
+export function createFakeDocumentService(): jest.Mocked<Omit<DocumentService, 'PdfViewer'>> &
+  Pick<DocumentService, 'PdfViewer'> {
   return {
     PdfViewer: FakePdfViewer,
     downloadPdf: jest.fn().mockResolvedValue(DOWNLOADED_PDF_URI),
     createPdf: jest.fn().mockResolvedValue(CREATED_PDF_URI),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     deleteFile: jest.fn(),
-    pickPdf: jest.fn().mockResolvedValue({ name: 'certificate.pdf', formPart: new Blob(['%PDF']) }),
+    pickPdf: jest
+      .fn()
+      .mockResolvedValue({
+        uri: 'file:///cache/picked.pdf',
+        name: 'certificate.pdf',
+        mimeType: 'application/pdf',
+      }),
   };
 }

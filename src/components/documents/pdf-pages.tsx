@@ -20,7 +20,10 @@ export function PdfPages({ uri, onRetry }: PdfPagesProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [pageLabel, setPageLabel] = useState<string | null>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const handlePageChange = useCallback((pageNumber: number, pageCount: number) => setPageLabel(`Page ${pageNumber} of ${pageCount}`), []);
+  const handlePageChange = useCallback(
+    (pageNumber: number, pageCount: number) => setPageLabel(`Page ${pageNumber} of ${pageCount}`),
+    [],
+  );
   const handleError = useCallback(() => setIsUnreadable(true), []);
 
   if (isUnreadable) {
@@ -36,7 +39,12 @@ export function PdfPages({ uri, onRetry }: PdfPagesProps): ReactElement {
   }
   return (
     <View style={styles.container}>
-      <PdfViewer uri={uri} backgroundColor={colors.inset} onPageChange={handlePageChange} onError={handleError} />
+      <PdfViewer
+        uri={uri}
+        backgroundColor={colors.inset}
+        onPageChange={handlePageChange}
+        onError={handleError}
+      />
       {pageLabel !== null && (
         <View style={[styles.pageLabel, { bottom: insets.bottom + SPACING.lg }]}>
           <AppText variant="label" color="onFill" isTabular>
@@ -50,5 +58,13 @@ export function PdfPages({ uri, onRetry }: PdfPagesProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, borderTopWidth: 1, borderColor: colors.divider },
-  pageLabel: { position: 'absolute', alignSelf: 'center', paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.pill, backgroundColor: colors.inverseSurface, pointerEvents: 'none' },
+  pageLabel: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: 'none',
+  },
 }));

@@ -24,25 +24,47 @@ interface PdfScreenProps {
 }
 
 /** A whole screen that downloads a PDF and shows it, with progress, Retry and Share. */
-export function PdfScreen({ title, fileName, getUrl, unavailableMessage, summary }: PdfScreenProps): ReactElement {
+export function PdfScreen({
+  title,
+  fileName,
+  getUrl,
+  unavailableMessage,
+  summary,
+}: PdfScreenProps): ReactElement {
   const { documents } = useDeviceServices();
   const showSnackbar = useSnackbar();
   const { download, retry } = usePdfDownload(getUrl);
 
   function shareDocument(uri: string): void {
-    documents.sharePdf(uri, fileName).catch(() => showSnackbar({ message: "Couldn't share this document. Try again." }));
+    documents
+      .sharePdf(uri, fileName)
+      .catch(() => showSnackbar({ message: "Couldn't share this document. Try again." }));
   }
 
   function renderContent(): ReactElement {
     if (download.status === 'loading') return <DownloadProgress fraction={download.fraction} />;
     if (download.status === 'loaded') return <PdfPages uri={download.uri} onRetry={retry} />;
     if (download.error.status === 404) {
-      return <EmptyView icon="document" tone="neutral" title="Document not available" message={unavailableMessage} />;
+      return (
+        <EmptyView
+          icon="document"
+          tone="neutral"
+          title="Document not available"
+          message={unavailableMessage}
+        />
+      );
     }
     return <ErrorView title="Couldn't load this document" error={download.error} onRetry={retry} />;
   }
 
-  const shareButton = download.status === 'loaded' && <IconButton icon="share-outline" label="Share" color="accent" onPress={() => shareDocument(download.uri)} />;
+  const shareButton = download.status === 'loaded' && (
+    <IconButton
+      icon="share-outline"
+      label="Share"
+      color="accent"
+      onPress={() => shareDocument(download.uri)}
+    />
+  );
   return (
     <ScreenLayout header={<TopBar title={title} trailing={shareButton} />}>
       {summary}

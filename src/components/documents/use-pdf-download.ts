@@ -11,7 +11,10 @@ export type PdfDownload =
 const INITIAL_DOWNLOAD: PdfDownload = { status: 'loading', fraction: null };
 
 /** Downloads a PDF to a temporary file, which is deleted on retry and on unmount. */
-export function usePdfDownload(getUrl: () => string | Promise<string>): { download: PdfDownload; retry: () => void } {
+export function usePdfDownload(getUrl: () => string | Promise<string>): {
+  download: PdfDownload;
+  retry: () => void;
+} {
   const { documents } = useDeviceServices();
   const [download, setDownload] = useState(INITIAL_DOWNLOAD);
   const [attemptCount, setAttemptCount] = useState(1);
@@ -19,7 +22,10 @@ export function usePdfDownload(getUrl: () => string | Promise<string>): { downlo
   const downloadFile = useEffectEvent(async (signal: AbortSignal): Promise<string> =>
     documents.downloadPdf(await getUrl(), {
       signal,
-      onProgress: (fraction) => setDownload((current) => (current.status === 'loading' ? { ...current, fraction } : current)),
+      onProgress: (fraction) =>
+        setDownload((current) =>
+          current.status === 'loading' ? { ...current, fraction } : current,
+        ),
     }),
   );
 

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { LocalFile } from '@/lib/services/media';
+
 export interface PdfViewerProps {
   /** A local file, as returned by `downloadPdf`. */
   uri: string;
@@ -15,12 +17,6 @@ export interface DownloadOptions {
   onProgress: (fraction: number) => void;
 }
 
-export interface PickedPdf {
-  name: string;
-  /** The value to append to a `FormData`. */
-  formPart: Blob;
-}
-
 export interface DocumentService {
   PdfViewer: ComponentType<PdfViewerProps>;
   /** Saves `url` to a temporary file and returns its URI. Rejects with an `ApiError`. */
@@ -31,5 +27,5 @@ export interface DocumentService {
   sharePdf(uri: string, fileName: string): Promise<void>;
   deleteFile(uri: string): void;
   /** Resolves to null when the user cancels. */
-  pickPdf(): Promise<PickedPdf | null>;
+  pickPdf(): Promise<LocalFile | null>;
 }

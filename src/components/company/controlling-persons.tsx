@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+
+import type { ControllingPerson, ControlPage } from '@/api/generated';
+import type { PagedList } from '@/api/paged-resource';
+import { DetailLine } from '@/components/company/detail-line';
+import { PagedListFooter } from '@/components/company/paged-list-footer';
+import { PendingBlock } from '@/components/company/pending-block';
+import { GroupedList } from '@/components/ui/grouped-list';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListItem } from '@/components/ui/list-item';
+import { Section } from '@/components/ui/section';
+import { StatusBadge } from '@/components/ui/status-badge';
+import { TextButton } from '@/components/ui/text-button';
+import { openCompany } from '@/lib/company-links';
+import { describeControlPeriod, describeEmptySection, listControlNotes } from '@/lib/company-text';
+import { sortCurrentFirst } from '@/lib/grouped-rows';
+
+function ControllingPersonItem({ person }: { person: ControllingPerson }): ReactElement {
+  const companyNumber = person.company_number;
+  return (
+    <ListItem
+      title={person.name}
+      detail={person.natures_of_control.join('\n')}
+      leading={
+        <IconTile
+          name={person.name}
+          isRound={!person.is_corporate}
+          tone={person.is_current ? 'accent' : 'neutral'}
+        />
+      }
+      badge={person.is_sanctioned && <StatusBadge label="Sanctioned" tone="error" />}
+      onPress={companyNumber ? () => openCompany(companyNumber) : undefined}
+    >
+      <DetailLine text={describeControlPeriod(person)} />
+    </ListItem>
+  );
+}
+
+interface ControllingPersonsProps {
+  list: PagedList<ControlPage>;
+  isHeldElsewhere: boolean;
+}
+
+export function ControllingPersons({
+  list,
+  isHeldElsewhere,
+}: ControllingPersonsProps): ReactElement {
+  const firstPage = list.pages?.[0];
+  if (!firstPage) {
+    return (
+      <Section title="Who controls it">
+        <PendingBlock
+          failureTitle="Couldn't load this."
+          error={list.error}
+          rowCount={1}
+          onRetry={list.retry}
+        />
+      </Section>
+    );
+  }
+  const notes = listControlNotes(firstPage);
+  const isEmpty = list.items.length === 0 && notes.length === 0;
+  return (
+    <Section title="Who controls it">
+      <GroupedList>
+        {(isEmpty ? [describeEmptySection(isHeldElsewhere)] : notes).map((note) => (
+          <ListItem key={note} title={note} leading={<IconTile icon="key" tone="neutral" />} />
+        ))}
+        {sortCurrentFirst(list.items).map((person) => (
+          <ControllingPersonItem key={person.id} person={person} />
+        ))}
+      </GroupedList>
+      {Boolean(list.pages?.at(-1)?.next_page) && (
+        <TextButton label="Show more" onPress={list.loadNextPage} />
+      )}
+      <PagedListFooter list={list} />
+    </Section>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CompanyProfile, ControlPage, Deadline, RiskReport } from '@/api/generated';
+import type { PagedList } from '@/api/paged-resource';
+import type { LoadedResource } from '@/api/single-resource';
+import { ControllingPersons } from '@/components/company/controlling-persons';
+import { DetailLine } from '@/components/company/detail-line';
+import { Footnote } from '@/components/company/footnote';
+import { RiskChecks } from '@/components/company/risk-checks';
+import type { SectionSelection } from '@/components/company/section-tabs';
+import { GroupedList } from '@/components/ui/grouped-list';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListItem } from '@/components/ui/list-item';
+import { Section } from '@/components/ui/section';
+import { SPACING } from '@/constants/theme';
+import {
+  describeDeadline,
+  describeLastAccounts,
+  describeNamePeriod,
+  describeSource,
+  labelDate,
+} from '@/lib/company-text';
+
+interface DeadlineItemProps {
+  title: string;
+  deadline: Deadline;
+  lastFiled: string | null;
+  onPress: () => void;
+}
+
+function DeadlineItem({ title, deadline, lastFiled, onPress }: DeadlineItemProps): ReactElement {
+  return (
+    <ListItem
+      title={title}
+      detail={describeDeadline(deadline)}
+      leading={<IconTile icon="calendar" tone={deadline.is_overdue ? 'error' : 'accent'} />}
+      onPress={onPress}
+    >
+      <DetailLine text={lastFiled} />
+    </ListItem>
+  );
+}
+
+function Deadlines({ profile, onSelect }: Pick<OverviewProps, 'profile' | 'onSelect'>): ReactNode {
+  const {
+    accounts_deadline: accounts,
+    confirmation_statement_deadline: statement,
+    last_accounts: lastAccounts,
+  } = profile;
+  if (!accounts && !statement) return null;
+  return (
+    <Section title="Deadlines">
+      <GroupedList>
+        {accounts && (
+          <DeadlineItem
+            title="Next accounts"
+            deadline={accounts}
+            lastFiled={lastAccounts && describeLastAccounts(lastAccounts)}
+            onPress={() => onSelect({ section: 'filings', category: 'accounts' })}
+          />
+        )}
+        {statement && (
+          <DeadlineItem
+            title="Next confirmation statement"
+            deadline={statement}
+            lastFiled={labelDate('Last made', statement.last_made_up_to)}
+            onPress={() => onSelect({ section: 'filings', category: 'confirmation' })}
+          />
+        )}
+      </GroupedList>
+    </Section>
+  );
+}
+
+interface OverviewProps {
+  profile: CompanyProfile;
+  riskReport: LoadedResource<RiskReport>;
+  controllingPersons: PagedList<ControlPage>;
+  onSelect: (selection: SectionSelection) => void;
+}
+
+export function Overview({
+  profile,
+  riskReport,
+  controllingPersons,
+  onSelect,
+}: OverviewProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <RiskChecks report={riskReport} onOpenEvidence={onSelect} />
+      <ControllingPersons list={controllingPersons} isHeldElsewhere={profile.has_partial_data} />
+      <Deadlines profile={profile} onSelect={onSelect} />
+      {profile.previous_names.length > 0 && (
+        <Section title="Previous names">
+          <GroupedList>
+            {profile.previous_names.map((previousName, index) => (
+              <ListItem
+                key={index}
+                title={previousName.name}
+                detail={describeNamePeriod(previousName)}
+                leading={<IconTile icon="time" tone="neutral" />}
+              />
+            ))}
+          </GroupedList>
+        </Section>
+      )}
+      <Footnote text={describeSource(riskReport.data?.retrieved_at ?? profile.retrieved_at)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.md, paddingTop: SPACING.sm } });

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CompanyProfile } from '@/api/generated';
+import { CompanyStatusBadge } from '@/components/company/company-status-badge';
+import { ActionButton } from '@/components/ui/action-button';
+import { AppText } from '@/components/ui/app-text';
+import { ButtonRow } from '@/components/ui/button-row';
+import { GradientHeader } from '@/components/ui/gradient-header';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { SpringPressable } from '@/components/ui/spring-pressable';
+import { FollowButton } from '@/components/watchlist/follow-button';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { useCopyText } from '@/hooks/use-copy-text';
+import { describeSicCode, labelDate } from '@/lib/company-text';
+import { joinDetails } from '@/lib/format';
+
+/** Longer names take the smaller heading size, so that the checks stay near the top. */
+const TITLE_MAX_LENGTH = 60;
+
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={16} color="onGradientSecondary" />
+      <AppText variant="detail" color="onFill" selectable style={styles.factText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+export function ProfileHeader({
+  profile,
+  onExport,
+}: {
+  profile: CompanyProfile;
+  onExport: () => void;
+}): ReactElement {
+  const copyText = useCopyText();
+  return (
+    <GradientHeader style={styles.card}>
+      <View>
+        <View style={styles.topRow}>
+          <View style={styles.badge}>
+            <CompanyStatusBadge status={profile.status} />
+          </View>
+          <SpringPressable
+            aria-label={`Copy company number ${profile.number}`}
+            haptic="selection"
+            onPress={() => copyText(profile.number, 'Company number')}
+            style={styles.number}
+          >
+            <AppText variant="detailStrong" color="onGradientSecondary" isTabular>
+              {profile.number}
+            </AppText>
+            <Icon name="copy-outline" size={16} color="onGradientSecondary" />
+          </SpringPressable>
+        </View>
+        <AppText
+          role="heading"
+          variant={profile.name.length > TITLE_MAX_LENGTH ? 'heading' : 'title'}
+          color="onFill"
+          selectable
+        >
+          {profile.name}
+        </AppText>
+        <AppText variant="detail" color="onGradientSecondary" style={styles.summary}>
+          {joinDetails([
+            profile.type.label,
+            labelDate('Incorporated', profile.incorporated_on),
+            labelDate('Closed', profile.ceased_on),
+          ])}
+        </AppText>
+      </View>
+      <View style={styles.facts}>
+        <Fact
+          icon="location-outline"
+          text={profile.registered_office?.address ?? 'No address on the register'}
+        />
+        {profile.sic_codes.length > 0 && (
+          <Fact icon="pricetag-outline" text={profile.sic_codes.map(describeSicCode).join('\n')} />
+        )}
+      </View>
+      <ButtonRow>
+        <FollowButton companyNumber={profile.number} companyName={profile.name} variant="header" />
+        <ActionButton
+          label="Export"
+          icon="share-outline"
+          variant="gradientSecondary"
+          onPress={onExport}
+        />
+      </ButtonRow>
+    </GradientHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10 },
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  badge: { maxWidth: '100%', paddingVertical: 10 },
+  number: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  summary: { marginTop: SPACING.xs },
+  facts: { gap: 6 },
+  fact: { flexDirection: 'row', gap: SPACING.sm },
+  factText: { flex: 1 },
+});

@@ -1,0 +1,137 @@
+// Wording that the profile and the report share.
+import type {
+  Appointment,
+  Charge,
+  ChargePage,
+  ControllingPerson,
+  ControlPage,
+  Deadline,
+  Filing,
+  FilingPage,
+  LastAccounts,
+  Officer,
+  OfficerPage,
+  Practitioner,
+  PreviousName,
+  RiskIndicator,
+  CompanySicCode,
+  Status,
+} from '@/api/generated';
+import type { Tone } from '@/constants/theme';
+import { formatCount, formatDate, formatDateTime, formatNumber, joinDetails } from '@/lib/format';
+
+export const NONE_ON_RECORD = 'None on record';
+export const HELD_ELSEWHERE = 'Not held by the register';
+export const SOLVENT_CASE_NOTE =
+  'A solvent procedure: the directors declared that all debts can be paid.';
+
+export const SEVERITY_TONES: Record<RiskIndicator['severity'], Tone> = {
+  critical: 'error',
+  warning: 'warning',
+  not_checked: 'neutral',
+  notice: 'accent',
+  clear: 'success',
+};
+
+export function getStatusTone({ tone }: Status): Tone {
+  return tone === 'danger' ? 'error' : tone;
+}
+
+/** "Created 3 Mar 2025", or null without a date */
+export function labelDate(label: string, date: string | null): string | null {
+  return date && `${label} ${formatDate(date)}`;
+}
+
+export function describeSource(retrievedAt: string): string {
+  return `Data from the UK companies register, retrieved ${formatDateTime(retrievedAt)}`;
+}
+
+export function findOldestTimestamp(timestamps: string[]): string {
+  return timestamps.reduce((oldest, next) =>
+    Date.parse(next) < Date.parse(oldest) ? next : oldest,
+  );
+}
+
+export function describeSicCode({ code, title }: CompanySicCode): string {
+  return title ? `${code} ${title}` : code;
+}
+
+export function describeTenure(tenure: Officer | Appointment): string {
+  return joinDetails([
+    labelDate('Appointed', tenure.appointed_on) ??
+      labelDate('Appointed before', tenure.appointed_before),
+    labelDate('Resigned', tenure.resigned_on),
+    !tenure.is_current && !tenure.resigned_on && 'Served until the company closed',
+  ]);
+}
+
+export function describeFiling(filing: Filing): string {
+  return joinDetails([
+    formatDate(filing.date),
+    filing.category.label,
+    filing.page_count ? formatCount(filing.page_count, 'page') : null,
+  ]);
+}
+
+export function describeChargeDates(charge: Charge): string {
+  return joinDetails([
+    labelDate('Created', charge.created_on) ?? labelDate('Registered', charge.delivered_on),
+    labelDate('Satisfied', charge.satisfied_on),
+  ]);
+}
+
+export function describePersonsEntitled(charge: Charge): string {
+  return charge.persons_entitled.join('; ') || 'Lender not named';
+}
+
+export function describePractitioner(practitioner: Practitioner): string {
+  return joinDetails([
+    practitioner.role,
+    labelDate('Appointed', practitioner.appointed_on),
+    labelDate('Ceased', practitioner.ceased_on),
+  ]);
+}
+
+export function describeControlPeriod(person: ControllingPerson): string {
+  return labelDate('Ceased', person.ceased_on) ?? labelDate('Since', person.notified_on) ?? '';
+}
+
+/** Returns what the company has declared in place of, or beside, named owners. */
+export function listControlNotes(page: ControlPage): string[] {
+  const statements = page.statements
+    .filter((statement) => !statement.ceased_on)
+    .map((statement) => statement.text);
+  const exemption = 'It has claimed an exemption from naming its owners, as listed companies do.';
+  return [...new Set(statements), ...(page.has_exemptions ? [exemption] : [])];
+}
+
+export function describeDeadline({ due_on, is_overdue }: Deadline): string {
+  return `${is_overdue ? 'Overdue since' : 'Due'} ${formatDate(due_on)}`;
+}
+
+export function describeLastAccounts({ type, made_up_to }: LastAccounts): string {
+  return joinDetails([labelDate('Last made up to', made_up_to), made_up_to && type?.label]);
+}
+
+export function describeNamePeriod({ effective_from, ceased_on }: PreviousName): string {
+  if (effective_from && ceased_on)
+    return `${formatDate(effective_from)} to ${formatDate(ceased_on)}`;
+  return labelDate('Until', ceased_on) ?? labelDate('From', effective_from) ?? '';
+}
+
+export function summarizeOfficers({ total_count, current_count }: OfficerPage): string {
+  return `${formatNumber(current_count)} current, ${formatNumber(total_count - current_count)} former`;
+}
+
+export function summarizeFilings({ total_count }: FilingPage): string {
+  return formatCount(total_count, 'filing');
+}
+
+export function summarizeCharges({ outstanding_count, satisfied_count }: ChargePage): string {
+  return `${formatNumber(outstanding_count)} outstanding, ${formatNumber(satisfied_count)} satisfied`;
+}
+
+/** An empty section proves nothing when another registrar keeps the body's records. */
+export function describeEmptySection(isHeldElsewhere: boolean): string {
+  return isHeldElsewhere ? HELD_ELSEWHERE : NONE_ON_RECORD;
+}
