@@ -9,6 +9,7 @@ Address = Mapping[str, str]
 
 ADDRESS_FIELDS = ("line_1", "line_2", "town", "postcode", "country")
 UNITED_KINGDOM = "United Kingdom"
+PO_BOX_MESSAGE = "Use a street address. The register doesn't accept a PO box."
 UK_COUNTRY_NAMES = {
     "united kingdom",
     "uk",
@@ -44,9 +45,8 @@ def find_address_errors(address: Address) -> Iterator[tuple[str, str]]:
         yield "line_1", "Enter the building and street."
     if not address.get("town"):
         yield "town", "Enter the town or city."
-    for field in ("line_1", "line_2"):
-        if is_po_box(address.get(field, "")):
-            yield field, "Use a street address. The register doesn't accept a PO box."
+    if is_po_box(address.get("line_1", "")):
+        yield "line_1", PO_BOX_MESSAGE
     if is_in_uk(address):
         try:
             normalize_postcode(address.get("postcode", ""))

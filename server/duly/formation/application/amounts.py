@@ -22,7 +22,8 @@ def parse_share_count(text: str) -> int:
     """Return the whole number in `text`. Blank text is 0."""
     error_message = "Enter a whole number of shares, such as 100."
     count = parse_number(text or "0", error_message=error_message)
-    if count < 0 or count != count.to_integral_value():
+    # "1.000" is a thousand in much of Europe, so no decimal point is accepted.
+    if count < 0 or "." in text:
         raise InvalidInputError("share count is negative or fractional", message=error_message)
     if count > MAX_SHARE_COUNT:
         raise InvalidInputError(

@@ -8,7 +8,12 @@ from django.core.exceptions import ValidationError
 from django.core.validators import validate_email
 from django.utils import timezone
 
-from duly.formation.application.addresses import Address, find_address_errors, is_in_uk
+from duly.formation.application.addresses import (
+    PO_BOX_MESSAGE,
+    Address,
+    find_address_errors,
+    is_in_uk,
+)
 from duly.formation.application.amounts import MAX_SHARE_COUNT
 from duly.formation.application.control import get_share_capital
 from duly.formation.application.dates import MAXIMUM_AGE, MINIMUM_DIRECTOR_AGE, calculate_age
@@ -17,7 +22,7 @@ from duly.formation.choices import NameStatus, ServiceAddressSource, Step
 from duly.formation.lookups.name_check import NAME_TAKEN_MESSAGE
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.rules.names import get_name_error
-from duly.formation.rules.postcodes import Jurisdiction, get_jurisdictions
+from duly.formation.rules.postcodes import Jurisdiction, get_jurisdictions, is_po_box
 
 
 @dataclass(frozen=True)
@@ -57,6 +62,8 @@ def validate_office(order: FormationOrder) -> Iterator[Problem]:
         yield from address_problems
     else:
         yield from validate_jurisdiction(order)
+    if is_po_box(order.office.get("line_2", "")):
+        yield Problem("office.line_2", PO_BOX_MESSAGE)
     try:
         validate_email(order.registered_email)
     except ValidationError:
