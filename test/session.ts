@@ -25,3 +25,16 @@ export async function storeSession(
   );
   return { 'GET /me': user };
 }
+
+/** Returns `/me` routes that remember changes, as the server does. */
+export function createAccountRoutes(user: ReturnType<typeof buildUser>): FakeRoutes {
+  let account = user;
+  return {
+    'GET /me': () => account,
+    'PATCH /me': ({ body }) => {
+      const alertPrefs = { ...account.alert_prefs, ...body.alert_prefs };
+      account = { ...account, ...body, alert_prefs: alertPrefs };
+      return account;
+    },
+  };
+}

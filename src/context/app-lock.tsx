@@ -1,5 +1,98 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useUpdatePreferences } from '@/api/account';
+import { LockLayout } from '@/components/lock/lock-layout';
+import { LockOverlay } from '@/components/lock/lock-overlay';
+import { LockScreen } from '@/components/lock/lock-screen';
+import { useBackgroundTimeout } from '@/components/lock/use-background-timeout';
+import { useAuth } from '@/context/auth';
+import { useDeviceServices } from '@/context/device-services';
+import { IsLockedContext } from '@/context/lock-state';
+import { useRequiredContext } from '@/hooks/use-required-context';
+
+const LOCK_KEY = 'app-lock';
+
+/** In `locked_at_launch` the app is not mounted yet; in `locked` it is mounted and covered. */
+type LockStatus = 'loading' | 'off' | 'locked_at_launch' | 'locked' | 'unlocked';
+
+interface AppLock {
+  isEnabled: boolean;
+  /** Stores the setting. The caller has the device identify its owner first. */
+  setIsEnabled: (isEnabled: boolean) => Promise<void>;
+}
+
+const AppLockContext = createContext<AppLock | null>(null);
 
 export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const { security } = useDeviceServices();
+  const { user } = useAuth();
+  const { mutate: updatePreferences } = useUpdatePreferences();
+  const [status, setStatus] = useState<LockStatus>('loading');
+  const { isActive } = useBackgroundTimeout(() => {
+    if (status === 'unlocked') setStatus('locked');
+  });
+  const isEnabled = status !== 'loading' && status !== 'off';
+  const isLocked = status === 'locked_at_launch' || status === 'locked';
+  const isAccountOutdated = isEnabled && user?.biometric_lock === false;
+
+  useEffect(() => {
+    security.secureStore.getItem(LOCK_KEY).then(
+      (value) => setStatus(value === 'on' ? 'locked_at_launch' : 'off'),
+      // An unreadable setting may be on.
+      () => setStatus('locked_at_launch'),
+    );
+  }, [security]);
+
+  useEffect(() => void security.setAppSwitcherPreviewHidden(isEnabled), [security, isEnabled]);
+
+  // The device's setting is copied to the account, and never the other way.
+  useEffect(() => {
+    if (isAccountOutdated) updatePreferences({ biometric_lock: true });
+  }, [isAccountOutdated, updatePreferences]);
+
+  async function setIsEnabled(shouldEnable: boolean): Promise<void> {
+    await security.secureStore.setItem(LOCK_KEY, shouldEnable ? 'on' : 'off');
+    setStatus(shouldEnable ? 'unlocked' : 'off');
+    if (user && !shouldEnable) updatePreferences({ biometric_lock: false });
+  }
+
+  if (status === 'loading') return null;
+  // Covered from the moment the app leaves, so that no frame shows on a return that locks it.
+  const isCovered = isLocked || (isEnabled && !isActive);
+  return (
+    <AppLockContext value={{ isEnabled, setIsEnabled }}>
+      <IsLockedContext value={isLocked}>
+        <View
+          aria-hidden={isCovered}
+          // Flattening changes with these props, and would reparent the navigator's native views.
+          collapsable={false}
+          style={[styles.app, isCovered && styles.covered]}
+        >
+          {status !== 'locked_at_launch' && children}
+        </View>
+      </IsLockedContext>
+      {isCovered && (
+        <LockOverlay>
+          {isLocked ? (
+            <LockScreen
+              onUnlock={() => setStatus('unlocked')}
+              onTurnOff={() => void setIsEnabled(false)}
+            />
+          ) : (
+            <LockLayout />
+          )}
+        </LockOverlay>
+      )}
+    </AppLockContext>
+  );
 }
+
+export function useAppLock(): AppLock {
+  return useRequiredContext(AppLockContext, 'AppLockProvider');
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,3 +1,5 @@
+import type { UnlockMethod, UnlockRequest, UnlockResult } from '@/lib/services/security';
+
 export function createFakeSecurityService() {
   const items = new Map<string, string>();
   return {
@@ -7,5 +9,8 @@ export function createFakeSecurityService() {
       setItem: async (key: string, value: string) => void items.set(key, value),
       removeItem: async (key: string) => void items.delete(key),
     },
+    getUnlockMethod: jest.fn(async (): Promise<UnlockMethod> => 'face_id'),
+    requestUnlock: jest.fn(async (_request: UnlockRequest): Promise<UnlockResult> => 'succeeded'),
+    setAppSwitcherPreviewHidden: jest.fn(async (_isHidden: boolean) => undefined),
   };
 }

@@ -4,7 +4,21 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+/** The best way in which the device can identify its owner now. */
+export type UnlockMethod = 'face_id' | 'touch_id' | 'biometrics' | 'passcode' | 'none';
+
+export type UnlockResult = 'succeeded' | 'cancelled' | 'failed' | 'locked_out';
+
+export interface UnlockRequest {
+  /** Shown in the system's prompt. */
+  reason: string;
+  allowsPasscode: boolean;
+}
+
 export interface SecurityService {
   /** Encrypted storage. A key holds only letters, digits, `.`, `-` and `_`. */
   secureStore: KeyValueStore;
+  getUnlockMethod(): Promise<UnlockMethod>;
+  requestUnlock(request: UnlockRequest): Promise<UnlockResult>;
+  setAppSwitcherPreviewHidden(isHidden: boolean): Promise<void>;
 }

@@ -62,3 +62,20 @@ export async function signIn(page: Page, email = createEmail()) {
   );
   return session;
 }
+
+export async function submitEmail(page: Page, email: string) {
+  await page.getByLabel('Email address').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+}
+
+/** Completes the Sign In screen, which must be open. */
+export async function completeSignIn(page: Page, email = createEmail()) {
+  await submitEmail(page, email);
+  const codeField = page.getByLabel('6-digit code');
+  await codeField.waitFor();
+  await codeField.fill(await readLatestCode(email));
+}
+
+export function getWrongCode(code: string) {
+  return code === '111111' ? '222222' : '111111';
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useRequestCode } from '@/api/account';
+import { StepHeading } from '@/components/account/step-heading';
+import { ActionButton } from '@/components/ui/action-button';
+import { Banner } from '@/components/ui/banner';
+import { FormField } from '@/components/ui/form-field';
+import { Logo } from '@/components/ui/logo';
+import { TextButton } from '@/components/ui/text-button';
+import { CODE_LENGTH } from '@/lib/sign-in-code';
+
+interface EmailStepProps {
+  email: string;
+  onEmailChange: (email: string) => void;
+  onCodeSent: (recipient: string) => void;
+}
+
+export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps): ReactElement {
+  const request = useRequestCode();
+  const { error } = request;
+  const fieldError = error?.fieldErrors.email;
+  const isBlank = email.trim() === '';
+
+  function handleChange(text: string): void {
+    if (error) request.reset();
+    onEmailChange(text);
+  }
+
+  function sendCode(): void {
+    if (isBlank || request.isPending) return;
+    request.mutate(email, { onSuccess: (recipient) => onCodeSent(recipient.email) });
+  }
+
+  return (
+    <>
+      <StepHeading emblem={<Logo size={72} />} title="Sign in to Duly">
+        Follow companies, get alerts and form your own. New here? The same steps create your
+        account.
+      </StepHeading>
+      <FormField
+        label="Email address"
+        hint={`We'll email you a ${CODE_LENGTH}-digit code. No password needed.`}
+        placeholder="name@example.com"
+        value={email}
+        error={fieldError}
+        onChangeText={handleChange}
+        onSubmitEditing={sendCode}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="email"
+        textContentType="emailAddress"
+        inputMode="email"
+        enterKeyHint="send"
+        submitBehavior="submit"
+      />
+      {error && !fieldError && (
+        <Banner
+          tone={error.isOffline ? 'warning' : 'error'}
+          icon={error.isOffline ? 'cloud-offline' : undefined}
+          message={error.message}
+        />
+      )}
+      <ActionButton
+        label="Send code"
+        disabled={isBlank}
+        isLoading={request.isPending}
+        onPress={sendCode}
+      />
+      {error?.code === 'too_many_codes' && (
+        <TextButton label="I already have a code" onPress={() => onCodeSent(email.trim())} />
+      )}
+      <TextButton label="How we use your data" onPress={() => router.push('/privacy')} />
+    </>
+  );
+}

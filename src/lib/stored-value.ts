@@ -1,0 +1,16 @@
+import type { z } from 'zod';
+
+import type { KeyValueStore } from '@/lib/services/security';
+
+/** Returns the JSON under `key`, or null if it is absent, unreadable or does not fit `schema`. */
+export async function readStoredValue<Value>(
+  store: Pick<KeyValueStore, 'getItem'>,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  try {
+    return schema.parse(JSON.parse((await store.getItem(key)) ?? 'null'));
+  } catch {
+    return null;
+  }
+}
