@@ -1,0 +1,133 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MessageInput } from '@/components/chat/message-input';
+import { useAttachmentPicker } from '@/components/chat/use-attachment-picker';
+import { AppText } from '@/components/ui/app-text';
+import { FieldError } from '@/components/ui/field-error';
+import { IconButton } from '@/components/ui/icon-button';
+import { RADII, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/use-colors';
+import { useObservable } from '@/hooks/use-observable';
+import { EMPTY_DRAFT, type Draft } from '@/lib/chat/conversation';
+import { countCharacters, MAX_MESSAGE_LENGTH } from '@/lib/chat/message-text';
+import type { Observable } from '@/lib/chat/observable';
+import type { Attachment } from '@/lib/chat/pending-message';
+import { formatCount, formatNumber } from '@/lib/format';
+
+/** The count of remaining characters appears at this value. */
+const COUNTER_THRESHOLD = 200;
+
+interface ComposerProps {
+  draft: Observable<Draft>;
+  onSend: (body: string, attachment: Attachment | null) => void;
+}
+
+export function Composer({ draft, onSend }: ComposerProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { text, attachment } = useObservable(draft);
+  const picker = useAttachmentPicker(draft);
+  const characterCount = countCharacters(text);
+  const remainingCount = MAX_MESSAGE_LENGTH - characterCount;
+  const hasContent = characterCount > 0 || attachment !== null;
+  const canSend = hasContent && remainingCount >= 0 && picker.status !== 'picking';
+
+  function send(): void {
+    // A second tap can arrive before the emptied draft is rendered.
+    if (draft.get() === EMPTY_DRAFT) return;
+    const current = draft.get();
+    draft.set(EMPTY_DRAFT);
+    onSend(current.text.trim(), current.attachment);
+  }
+
+  return (
+    <View style={[styles.composer, { paddingBottom: SPACING.md + insets.bottom }]}>
+      {picker.status === 'failed' && (
+        <FieldError message="Couldn't open that photo. Try another." />
+      )}
+      {attachment && (
+        <View style={styles.attachment}>
+          <Image
+            alt=""
+            source={{ uri: attachment.file.uri }}
+            cachePolicy="none"
+            style={styles.thumbnail}
+          />
+          <AppText variant="detailStrong" color="textSecondary" style={styles.attachmentLabel}>
+            Photo attached
+          </AppText>
+          <IconButton
+            icon="close-circle"
+            label="Remove photo"
+            color="textTertiary"
+            onPress={picker.removeAttachment}
+          />
+        </View>
+      )}
+      <LengthNotice remainingCount={remainingCount} />
+      <View style={styles.controls}>
+        <IconButton
+          icon="image-outline"
+          label="Attach a photo"
+          color="accent"
+          size={26}
+          disabled={picker.status === 'picking'}
+          onPress={picker.pickAttachment}
+          style={styles.attachButton}
+        />
+        <MessageInput
+          value={text}
+          placeholder="Message"
+          isInvalid={remainingCount < 0}
+          onChangeText={(nextText) => draft.set({ ...draft.get(), text: nextText })}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          color="onFill"
+          size={22}
+          haptic="impact"
+          disabled={!canSend}
+          onPress={send}
+          style={[styles.sendButton, !canSend && styles.disabledSendButton]}
+        />
+      </View>
+    </View>
+  );
+}
+
+function LengthNotice({ remainingCount }: { remainingCount: number }): ReactElement | null {
+  if (remainingCount > COUNTER_THRESHOLD) return null;
+  if (remainingCount < 0) {
+    const excess = formatCount(-remainingCount, 'character');
+    return (
+      <FieldError message={`${excess} over the limit of ${formatNumber(MAX_MESSAGE_LENGTH)}.`} />
+    );
+  }
+  return (
+    <AppText variant="detail" color="textSecondary" isTabular>
+      {formatCount(remainingCount, 'character')} left
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  composer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  attachment: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  attachmentLabel: { flex: 1 },
+  thumbnail: { width: 56, height: 56, borderRadius: RADII.control, backgroundColor: colors.inset },
+  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  attachButton: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
+  sendButton: { borderRadius: RADII.pill, backgroundColor: colors.fill },
+  disabledSendButton: { backgroundColor: colors.inset },
+}));

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+const attachmentSchema = z.object({
+  file: z.object({ uri: z.string(), name: z.string(), mimeType: z.string() }),
+  width: z.number(),
+  height: z.number(),
+});
+
+// Later releases read this format from the device, so a new field needs a default.
+const pendingMessageSchema = z.object({
+  id: z.string(),
+  orderId: z.string(),
+  body: z.string(),
+  attachment: attachmentSchema.nullable(),
+  createdAt: z.string(),
+  /** A transient failure is retried after the next reconnect; any other waits for the user. */
+  failure: z.object({ message: z.string(), isTransient: z.boolean() }).nullable(),
+});
+
+export type Attachment = z.infer<typeof attachmentSchema>;
+export type PendingMessage = z.infer<typeof pendingMessageSchema>;
+
+/** Returns the valid messages in the stored `json`, which may be absent or corrupt. */
+export function parsePendingMessages(json: string | null): PendingMessage[] {
+  try {
+    const entries = z.array(z.unknown()).parse(JSON.parse(json ?? '[]'));
+    return entries.flatMap((entry) => pendingMessageSchema.safeParse(entry).data ?? []);
+  } catch {
+    return [];
+  }
+}
