@@ -36,10 +36,10 @@ OTHER_LEGAL_FORM_PATTERN = re.compile(
 
 @dataclass(frozen=True)
 class NameRequirement:
-    """One requirement's result. `label` completes "A name must"; `error` is None if it is met."""
+    """One requirement's result. `description` completes "A name must"; `error` is None if met."""
 
     code: str
-    label: str
+    description: str
     error: str | None
 
 
