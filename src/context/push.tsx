@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
 
-import { useDeviceRegistration } from '@/api/devices';
+import { DEVICE_KEY, useDeviceRegistration } from '@/api/devices';
 import { useAuth } from '@/context/auth';
 import { useConfirmation } from '@/context/confirmation';
 import { useDeviceServices } from '@/context/device-services';
@@ -50,19 +50,22 @@ function useUnregisterAtSignOut(): void {
 
 export function PushProvider({ children }: PropsWithChildren): ReactElement {
   const { push } = useDeviceServices();
+  const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   // As a query, the permission is read again when the user comes back from the system settings.
   const { data: permission, refetch: readPermission } = useQuery({
     queryKey: ['push-permission'],
     queryFn: () => push.getPermission(),
   });
-  const { isTokenMissing } = useDeviceRegistration(permission);
+  const { isTokenMissing } = useDeviceRegistration();
   useUnregisterAtSignOut();
   usePushListeners();
 
   async function requestPermission(): Promise<void> {
     await push.requestPermission();
     await readPermission();
+    // A reset also replaces a first registration that is still retrying.
+    void queryClient.resetQueries({ queryKey: DEVICE_KEY });
   }
 
   async function offerNotifications(reason: OfferReason): Promise<void> {
