@@ -1,0 +1,128 @@
+import { z } from 'zod';
+
+import { toApiError, type ApiError } from '@/api/errors';
+import type { Answers } from '@/lib/formation/answers';
+import { STEPS, type Step } from '@/lib/formation/steps';
+import type { KeyValueStore } from '@/lib/services/security';
+
+export const AUTOSAVE_DELAY_MS = 700;
+
+/** A wizard form: a step's own, or a person's as opened from that step. */
+export interface FormLocation {
+  step: Step;
+  personId?: string;
+}
+
+export interface PendingAnswers extends FormLocation {
+  answers: Answers;
+  /** Why the last attempt to save these answers failed. */
+  error?: ApiError;
+}
+
+const storedEntriesSchema = z.array(
+  z.object({
+    step: z.enum(STEPS),
+    personId: z.string().optional(),
+    // The server validates the fields, and ignores any that it no longer knows.
+    answers: z.looseObject({ people: z.array(z.looseObject({ id: z.string() })).optional() }),
+  }),
+);
+
+function isSameForm(first: FormLocation, second: FormLocation): boolean {
+  return (
+    first.personId === second.personId &&
+    (first.personId !== undefined || first.step === second.step)
+  );
+}
+
+export function findPendingAnswers(
+  entries: PendingAnswers[],
+  location: FormLocation,
+): PendingAnswers | undefined {
+  return entries.find((entry) => isSameForm(entry, location));
+}
+
+/** Keeps each form's answers in `storage` from the moment they are typed until they are saved. */
+export class AnswerQueue {
+  private entries: PendingAnswers[] = [];
+  private readonly listeners = new Set<() => void>();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private lastFlush: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    private readonly storageKey: string,
+    private readonly saveAnswers: (answers: Answers) => Promise<unknown>,
+  ) {}
+
+  readonly getEntries = (): PendingAnswers[] => this.entries;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async load(): Promise<void> {
+    const text = await this.storage.getItem(this.storageKey);
+    this.publish(storedEntriesSchema.safeParse(JSON.parse(text ?? '[]')).data ?? []);
+  }
+
+  /** Replaces the form's pending answers, and saves them once typing pauses. */
+  stage(location: FormLocation, answers: Answers): void {
+    const otherEntries = this.entries.filter((entry) => !isSameForm(entry, location));
+    this.store([...otherEntries, { ...location, answers }]);
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => void this.flush(), AUTOSAVE_DELAY_MS);
+  }
+
+  /** Saves every form's answers, one request at a time. A failure stays on its entry. */
+  flush(): Promise<void> {
+    clearTimeout(this.timer);
+    this.lastFlush = this.lastFlush.then(async () => {
+      for (const entry of this.entries) await this.saveEntry(entry);
+    });
+    return this.lastFlush;
+  }
+
+  /** Forgets a person, so that no later save creates them again. */
+  async discardPerson(personId: string): Promise<void> {
+    await this.lastFlush;
+    const otherEntries = this.entries.filter((entry) => entry.personId !== personId);
+    this.store(
+      otherEntries.map(({ answers, ...entry }) => ({
+        ...entry,
+        answers: { ...answers, people: answers.people?.filter(({ id }) => id !== personId) },
+      })),
+    );
+  }
+
+  clear(): void {
+    this.store([]);
+  }
+
+  private async saveEntry(entry: PendingAnswers): Promise<void> {
+    try {
+      await this.saveAnswers(entry.answers);
+      // Answers typed during the request are a new entry, which stays.
+      this.store(this.entries.filter((candidate) => candidate !== entry));
+    } catch (error) {
+      this.publish(
+        this.entries.map((candidate) =>
+          candidate === entry ? { ...entry, error: toApiError(error) } : candidate,
+        ),
+      );
+    }
+  }
+
+  private store(entries: PendingAnswers[]): void {
+    this.publish(entries);
+    const stored = entries.map(({ step, personId, answers }) => ({ step, personId, answers }));
+    if (stored.length === 0) void this.storage.removeItem(this.storageKey);
+    else void this.storage.setItem(this.storageKey, JSON.stringify(stored));
+  }
+
+  private publish(entries: PendingAnswers[]): void {
+    this.entries = entries;
+    this.listeners.forEach((listener) => listener());
+  }
+}
