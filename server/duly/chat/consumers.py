@@ -15,8 +15,8 @@ from django.db import InterfaceError, OperationalError
 from redis import RedisError
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 
-from duly.accounts.models import User
-from duly.chat.frames import Frame, authenticate_token, handle_frame, read_token
+from duly.chat.frames import Frame, handle_first_frame, handle_frame
+from duly.chat.sessions import RoleChangedError, SocketSession, check_session
 from duly.core.errors import PayloadTooLargeError
 from duly.core.events import AGENTS_GROUP, get_user_group
 
@@ -32,10 +32,6 @@ class CloseCode(IntEnum):
     NOT_AUTHENTICATED = 4401
     ROLE_CHANGED = 4403
     TIMED_OUT = 4408
-
-
-class RoleChangedError(Exception):
-    """The user's role differs from the one that the socket was authenticated with."""
 
 
 CLOSE_CODES: dict[type[Exception], CloseCode] = {
@@ -73,8 +69,7 @@ def parse_frame(text: str | None) -> Frame:
 class LiveConsumer(AsyncWebsocketConsumer):
     """Serves one socket. Each exception in `CLOSE_CODES` closes it with that code."""
 
-    token = ""
-    user: User | None = None
+    session: SocketSession | None = None
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
         try:
@@ -94,31 +89,19 @@ class LiveConsumer(AsyncWebsocketConsumer):
         self.timeout.reschedule(
             asyncio.get_running_loop().time() + settings.SOCKET_IDLE_TIMEOUT_SECONDS
         )
-        if self.user is None:
-            await self.authenticate(frame)
+        if self.session is None:
+            self.session = await run_in_thread(handle_first_frame, frame)
+            await self.join_groups()
+            await self.send_frame({"type": "ready"})
             return
-        user = await self.load_user()
         if frame.get("type") == "heartbeat":
             # Redis forgets group membership when it restarts, and expires it after a day.
             await self.join_groups()
-        if reply := await run_in_thread(handle_frame, user, frame):
+        if reply := await run_in_thread(handle_frame, self.session, frame):
             await self.send_frame(reply)
 
-    async def authenticate(self, frame: Frame) -> None:
-        self.token = read_token(frame)
-        self.user = await run_in_thread(authenticate_token, self.token)
-        await self.join_groups()
-        await self.send_frame({"type": "ready"})
-
-    async def load_user(self) -> User:
-        """Return the socket's user if the token is still valid and the role is unchanged."""
-        user = await run_in_thread(authenticate_token, self.token)
-        if self.user is None or user.role != self.user.role:
-            raise RoleChangedError(f"user {user.id} now has role {user.role}")
-        return user
-
     async def revalidate_session(self, message: dict[str, Any]) -> None:
-        await self.load_user()
+        await run_in_thread(check_session, self.session)
 
     async def forward_event(self, message: dict[str, Any]) -> None:
         await self.send_frame(message["event"])
@@ -127,9 +110,10 @@ class LiveConsumer(AsyncWebsocketConsumer):
         await self.send(json.dumps(frame))
 
     def get_groups(self) -> list[str]:
-        if self.user is None:
+        if self.session is None:
             return []
-        return [get_user_group(self.user.id), *([AGENTS_GROUP] if self.user.is_agent else [])]
+        user = self.session.user
+        return [get_user_group(user.id), *([AGENTS_GROUP] if user.is_agent else [])]
 
     async def join_groups(self) -> None:
         for group in self.get_groups():

@@ -7,7 +7,6 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
 
-from duly.accounts.authentication import BearerTokenAuthentication
 from duly.accounts.models import User
 from duly.chat import selectors, services
 from duly.chat.serializers import (
@@ -16,6 +15,7 @@ from duly.chat.serializers import (
     MessageBodyField,
     MessageNumberField,
 )
+from duly.chat.sessions import SocketSession, check_session, create_session
 from duly.core.errors import ConflictError, NotFoundError, convert_validation_error
 from duly.core.requests import validate_input
 
@@ -45,15 +45,8 @@ class ReadFrameSerializer(serializers.Serializer[Any]):
     number = MessageNumberField()
 
 
-def read_token(frame: Frame) -> str:
-    token: str = validate_input(AuthenticateFrameSerializer, frame)["token"]
-    return token
-
-
-def authenticate_token(token: str) -> User:
-    """Return the token's user as stored now, or raise `AuthenticationFailed`."""
-    user: User = BearerTokenAuthentication().authenticate_credentials(token.encode())[0]
-    return user
+def handle_first_frame(frame: Frame) -> SocketSession:
+    return create_session(validate_input(AuthenticateFrameSerializer, frame)["token"])
 
 
 def handle_heartbeat(user: User, frame: Frame) -> Frame:
@@ -96,9 +89,10 @@ FRAME_HANDLERS: dict[str, Callable[[User, Frame], Frame | None]] = {
 }
 
 
-def handle_frame(user: User, frame: Frame) -> Frame | None:
+def handle_frame(session: SocketSession, frame: Frame) -> Frame | None:
     """Return the reply to `frame`, if it has one. A malformed frame raises `ValidationError`."""
     handler = FRAME_HANDLERS.get(str(frame.get("type")))
     if handler is None:
         raise ValidationError("frame has an unknown type")
-    return handler(user, frame)
+    check_session(session)
+    return handler(session.user, frame)

@@ -2,6 +2,7 @@ import time
 
 import pytest
 from django.db import OperationalError
+from django.utils import timezone
 from knox.models import AuthToken
 from websockets.exceptions import InvalidStatus
 from websockets.sync.client import connect
@@ -106,6 +107,15 @@ def test_sign_out_closes_only_the_socket_of_that_token(open_socket, user):
 
     assert signed_out.wait_for_close_code() == CloseCode.NOT_AUTHENTICATED
     assert other_device.send_heartbeat()["type"] == "heartbeat"
+
+
+def test_expired_token_closes_the_socket_at_the_next_heartbeat(open_socket, user):
+    client = open_socket(user)
+    AuthToken.objects.update(expiry=timezone.now())
+
+    client.send("heartbeat")
+
+    assert client.wait_for_close_code() == CloseCode.NOT_AUTHENTICATED
 
 
 def test_account_deletion_closes_the_socket(open_socket, user):

@@ -21,6 +21,7 @@ START_TIMEOUT_SECONDS = 120
 
 
 def find_free_ports(count):
+    """Return `count` distinct ports, by holding each open until all are found."""
     with ExitStack() as stack:
         listeners = [stack.enter_context(socket.create_server((HOST, 0))) for _ in range(count)]
         return [listener.getsockname()[1] for listener in listeners]
