@@ -929,6 +929,38 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /health:
+    get:
+      operationId: get_health
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: Failed
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /jurisdictions:
     get:
       operationId: locate_postcode
@@ -3176,6 +3208,26 @@ components:
       - due_on
       - key
       - title
+    Health:
+      type: object
+      properties:
+        is_database_up:
+          type: boolean
+        is_redis_up:
+          type: boolean
+        monitoring_run_age_seconds:
+          type: number
+          format: double
+          nullable: true
+        stream_event_age_seconds:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - is_database_up
+      - is_redis_up
+      - monitoring_run_age_seconds
+      - stream_event_age_seconds
     IdentityDecisionRequest:
       type: object
       properties:

@@ -24,7 +24,10 @@ def show_checkout(request: HttpRequest, idempotency_key: UUID) -> HttpResponse:
     if charge is None:
         raise Http404(f"no charge has key {idempotency_key}")
     context = {"charge": charge, "amount": format_pence(charge["amount_pence"])}
-    return render(request, "dev/checkout.html", context)
+    response = render(request, "dev/checkout.html", context)
+    # Django's default policy would detach this window from the browser preview that opened it.
+    response["Cross-Origin-Opener-Policy"] = "unsafe-none"
+    return response
 
 
 @csrf_exempt

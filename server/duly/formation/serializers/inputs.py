@@ -20,6 +20,7 @@ from duly.formation.rules.names import normalize_company_name
 from duly.formation.rules.postcodes import Jurisdiction
 from duly.formation.rules.sic_search import get_sic_code
 from duly.formation.serializers.fields import TextField, build_reason_field
+from duly.formation.services.people import MAX_PERSON_COUNT, PERSON_LIMIT_MESSAGE
 from duly.register.company_numbers import normalize_company_number
 
 MAX_SIC_CODE_COUNT = 4
@@ -100,8 +101,12 @@ class OrderInputSerializer(serializers.Serializer[Any]):
         max_length=MAX_SIC_CODE_COUNT,
         error_messages={"max_length": "Choose up to {max_length} activities."},
     )
-    people = PersonChangeSerializer(
-        many=True, required=False, help_text="Creates or updates these people and keeps the others."
+    people = serializers.ListSerializer[Any](
+        child=PersonChangeSerializer(),
+        required=False,
+        max_length=MAX_PERSON_COUNT,
+        help_text="Creates or updates these people and keeps the others.",
+        error_messages={"max_length": PERSON_LIMIT_MESSAGE},
     )
 
     def validate_sic_codes(self, codes: list[str]) -> list[str]:

@@ -23,6 +23,7 @@ from duly.formation.services.files import (
 from duly.formation.state_machine import Action, require_action
 
 MAX_PERSON_COUNT = 20
+PERSON_LIMIT_MESSAGE = f"An application can have up to {MAX_PERSON_COUNT} people."
 PHOTO_FIELDS: dict[str, str] = {
     PhotoKind.ID_DOCUMENT: "id_doc_path",
     PhotoKind.SELFIE: "selfie_path",
@@ -49,8 +50,7 @@ def save_person(order: FormationOrder, values: Mapping[str, Any]) -> bool:
 def create_person(order: FormationOrder, person_id: UUID) -> OrderPerson:
     if order.people.count() >= MAX_PERSON_COUNT:
         raise LimitReachedError(
-            f"order {order.id} has {MAX_PERSON_COUNT} people",
-            message=f"An application can have up to {MAX_PERSON_COUNT} people.",
+            f"order {order.id} has {MAX_PERSON_COUNT} people", message=PERSON_LIMIT_MESSAGE
         )
     try:
         return order.people.create(id=person_id)

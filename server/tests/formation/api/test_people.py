@@ -243,3 +243,9 @@ def test_personal_code_is_erased_in_a_final_state(founder, draft):
     founder.cancel()
 
     assert get_first_person(draft).encrypted_personal_code == ""
+
+
+def test_oversized_people_list_is_refused_with_the_limit(founder):
+    people = [build_shareholder("1") for _ in range(MAX_PERSON_COUNT + 1)]
+
+    assert "up to 20 people" in founder.edit(people=people).json()["field_errors"]["people"]

@@ -5,6 +5,8 @@ import time_machine
 from django.utils import timezone
 
 from duly.formation.tasks import retry_pending_refunds
+from duly.payments.models import Refund
+from tests.fakes.payment_gateway import FakePaymentGateway
 from tests.formation.api.client import AgentApi, FounderApi
 from tests.support import create_client, run_concurrently
 
@@ -77,3 +79,14 @@ def test_concurrent_cancellations_refund_once(user, create_order, gateway):
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409, 409]
     assert get_refunded_amounts(gateway, order) == [11_800]
+
+
+def test_run_stops_early_when_the_gateway_is_slow(create_order, monkeypatch):
+    create_order("cancelled")
+    create_order("cancelled")
+
+    with time_machine.travel(timezone.now() + timedelta(seconds=1)) as clock:
+        monkeypatch.setattr(FakePaymentGateway, "refund", lambda *args, **kwargs: clock.shift(30))
+        retry_pending_refunds()
+
+    assert sorted(Refund.objects.values_list("status", flat=True)) == ["pending", "succeeded"]
