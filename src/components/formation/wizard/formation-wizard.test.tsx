@@ -1,0 +1,124 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ErrorReply, NO_CONNECTION } from '@test/fake-api';
+import {
+  buildOrder,
+  buildPerson,
+  buildSteps,
+  getButton,
+  ORDER_PATH,
+  pressButton,
+  renderWizard,
+} from '@test/formation';
+import { advanceTime } from '@test/render-app';
+
+const SAVE_ROUTE = `PATCH ${ORDER_PATH}`;
+const OFFLINE = { routes: { [SAVE_ROUTE]: NO_CONNECTION } };
+
+function typeTown(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Town or city'), text);
+}
+
+it("shows the server's problem beside its field only after Next", async () => {
+  const problem = { person_id: null, field: 'office.town', message: 'Enter the town or city.' };
+  await renderWizard('step=office', {
+    order: buildOrder({ steps: buildSteps({ office: [problem] }) }),
+  });
+  expect(screen.queryByText(problem.message)).toBeNull();
+
+  await pressButton('Next');
+
+  expect(screen.getByLabelText('Town or city')).toHaveProp('accessibilityHint', problem.message);
+});
+
+it('stays on the step and says so when the save fails', async () => {
+  await renderWizard('step=office', OFFLINE);
+  typeTown('Leek');
+
+  await pressButton('Next');
+
+  expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Town or city')).toHaveDisplayValue('Leek');
+});
+
+it('keeps unsaved typing after going back', async () => {
+  await renderWizard('step=shareholders', OFFLINE);
+  fireEvent.changeText(screen.getByLabelText('Value of each share'), '2.50');
+
+  await pressButton('Back');
+  await pressButton('Next');
+
+  expect(screen.getByLabelText('Value of each share')).toHaveDisplayValue('2.50');
+});
+
+it('keeps unsaved typing after a restart', async () => {
+  const { services, view } = await renderWizard('step=office', OFFLINE);
+  typeTown('Leek');
+  await advanceTime(10);
+  view.unmount();
+
+  await renderWizard('step=office', { ...OFFLINE, services });
+
+  expect(screen.getByLabelText('Town or city')).toHaveDisplayValue('Leek');
+});
+
+it('does not move on when an autosave completes the step', async () => {
+  const order = buildOrder({ first_incomplete_step: 'office' });
+  const { api } = await renderWizard('', { order, routes: { [SAVE_ROUTE]: buildOrder() } });
+
+  typeTown('Leek');
+  await advanceTime(1000);
+
+  expect(api.getRequests(SAVE_ROUTE)).toHaveLength(1);
+  expect(screen.getByText('Where is it based?')).toBeOnTheScreen();
+});
+
+it('shows a refused value beside its field', async () => {
+  const message = 'Enter a whole number of shares, such as 100.';
+  const refusal = new ErrorReply(400, 'invalid', message, { 'people.0.shares_held': message });
+  await renderWizard('step=shareholders', { routes: { [SAVE_ROUTE]: refusal } });
+
+  fireEvent.changeText(screen.getByLabelText('Shares held by Sam Okafor'), '1.5');
+  await advanceTime(1000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+});
+
+it("drops a director's shareholder role when their shares are cleared", async () => {
+  const order = buildOrder({ people: [buildPerson({ roles: ['director', 'shareholder'] })] });
+  const { api } = await renderWizard('step=shareholders', { order });
+
+  fireEvent.changeText(screen.getByLabelText('Shares held by Sam Okafor'), '');
+  await advanceTime(1000);
+
+  expect(api.getRequests(SAVE_ROUTE)[0]?.body.people).toEqual([
+    { id: 'sam', roles: ['director'], shares_held: '' },
+  ]);
+});
+
+it('restores the typed home address when the office switch is turned off', async () => {
+  await renderWizard('step=directors&person=sam');
+
+  fireEvent.press(screen.getByRole('switch'));
+  fireEvent.press(screen.getByRole('switch'));
+
+  expect(screen.getByLabelText('Building and street')).toHaveDisplayValue('14 Elm Row');
+});
+
+it('opens the step of a failed check and returns to the review', async () => {
+  const check = {
+    step: 'office',
+    status: 'failed',
+    title: 'Enter the town',
+    detail: '',
+    person_id: null,
+  } as const;
+  await renderWizard('step=review', { order: buildOrder({ compliance_checks: [check] }) });
+  expect(getButton('Continue to payment')).toBeDisabled();
+
+  await pressButton(/Enter the town/);
+  typeTown('Leek');
+  await pressButton('Done');
+
+  expect(screen.getByText('Check everything')).toBeOnTheScreen();
+});
