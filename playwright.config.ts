@@ -27,7 +27,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   outputDir: `test-results/${PORTS.api}`,
-  globalSetup: './test/e2e/support/warm-preview.ts',
+  globalSetup: './test/e2e/support/global-setup.ts',
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },

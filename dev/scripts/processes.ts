@@ -48,7 +48,7 @@ export function defineServerProcesses(
     ...defineStandIn(environment, 'EMAIL_URL', 'mail', () => 'python -m dev.mail_sink'),
     {
       name: 'api',
-      command: `uvicorn config.asgi:application --port ${port} --lifespan off --ws-max-size 65536 --log-level warning --timeout-graceful-shutdown 2 ${uvicornOptions}`,
+      command: `uvicorn dev.asgi:application --port ${port} --lifespan off --ws-max-size 65536 --log-level warning --timeout-graceful-shutdown 2 ${uvicornOptions}`,
       cwd,
       listener: { port, variable: 'API_PORT' },
     },

@@ -1,6 +1,7 @@
 """Checks PostgreSQL and Redis, then creates and migrates the database at DATABASE_URL."""
 
 import argparse
+import os
 import shutil
 import sys
 
@@ -27,7 +28,6 @@ def create_database(*, is_reset: bool) -> None:
 
 
 def prepare_services(*, is_reset: bool) -> None:
-    django.setup()
     try:
         get_redis().ping()
         create_database(is_reset=is_reset)
@@ -45,4 +45,6 @@ def prepare_services(*, is_reset: bool) -> None:
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="delete all existing data first")
+    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
+    django.setup()
     prepare_services(is_reset=parser.parse_args().reset)

@@ -11,5 +11,6 @@ urlpatterns = [
     path("dev/", include("dev.pages.monitoring")),
     path("dev/", include("dev.pages.checkout")),
     path("dev/", include("dev.pages.files")),
+    path("dev/", include("dev.pages.orders")),
     path("", include("config.urls")),
 ]

@@ -36,9 +36,9 @@ def run_concurrently(functions):
         return list(executor.map(run_function, functions))
 
 
-def wait_until(condition, timeout_seconds=15):
+def wait_until(condition, timeout_seconds=15, interval_seconds=0.02):
     deadline = time.monotonic() + timeout_seconds
     while not condition():
         if time.monotonic() > deadline:
             raise TimeoutError(f"condition was still false after {timeout_seconds} s")
-        time.sleep(0.02)
+        time.sleep(interval_seconds)

@@ -1,6 +1,7 @@
 import { createContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { ConfirmDialog, type ConfirmOptions } from '@/components/ui/confirm-dialog';
+import { useIsLocked } from '@/context/lock-state';
 import { useRequiredContext } from '@/hooks/use-required-context';
 
 type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
@@ -13,6 +14,8 @@ interface PendingConfirmation {
 const ConfirmationContext = createContext<RequestConfirmation | null>(null);
 
 export function ConfirmationProvider({ children }: PropsWithChildren): ReactElement {
+  // A modal that opens later is drawn above the lock's own.
+  const isLocked = useIsLocked();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
 
   function requestConfirmation(options: ConfirmOptions): Promise<boolean> {
@@ -27,7 +30,7 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactElem
   return (
     <ConfirmationContext value={requestConfirmation}>
       {children}
-      {pending && <ConfirmDialog {...pending.options} onAnswer={handleAnswer} />}
+      {pending && !isLocked && <ConfirmDialog {...pending.options} onAnswer={handleAnswer} />}
     </ConfirmationContext>
   );
 }

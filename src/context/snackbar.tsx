@@ -9,6 +9,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 
 import { Snackbar, type SnackbarProps } from '@/components/ui/snackbar';
+import { useIsLocked } from '@/context/lock-state';
 import { useRequiredContext } from '@/hooks/use-required-context';
 
 const SNACKBAR_DURATION_MS = 6000;
@@ -31,13 +32,14 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
 export function SnackbarHost(): ReactElement | null {
   const snackbar = use(CurrentSnackbarContext);
   const setSnackbar = useSnackbar();
+  const isLocked = useIsLocked();
 
   useEffect(() => {
-    if (!snackbar) return undefined;
+    if (!snackbar || isLocked) return undefined;
     AccessibilityInfo.announceForAccessibility(snackbar.message);
     const timer = setTimeout(() => setSnackbar(null), SNACKBAR_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [snackbar, setSnackbar]);
+  }, [isLocked, snackbar, setSnackbar]);
 
   if (!snackbar) return null;
   const { message, action } = snackbar;

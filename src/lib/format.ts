@@ -21,9 +21,9 @@ export function formatDateTime(value: DateInput): string {
 }
 
 /** "Today", "Yesterday", "18 Dec" within this year, or "18 Dec 2026" */
-export function formatDay(value: DateInput): string {
+export function formatDay(value: DateInput, now = Date.now()): string {
   const date = dayjs(value);
-  const today = dayjs();
+  const today = dayjs(now);
   if (date.isSame(today, 'day')) return 'Today';
   if (date.isSame(today.subtract(1, 'day'), 'day')) return 'Yesterday';
   return date.isSame(today, 'year') ? date.format('D MMM') : formatDate(value);
@@ -36,8 +36,8 @@ export function formatSavedTime(value: DateInput): string {
 }
 
 /** The time since `value`: "under 1 min", "25 min", "5 h" or "3 days" */
-export function formatElapsedTime(value: DateInput): string {
-  const minuteCount = dayjs().diff(value, 'minute');
+export function formatElapsedTime(value: DateInput, now = Date.now()): string {
+  const minuteCount = dayjs(now).diff(value, 'minute');
   if (minuteCount < 1) return 'under 1 min';
   if (minuteCount < 60) return `${minuteCount} min`;
   if (minuteCount < 24 * 60) return `${Math.floor(minuteCount / 60)} h`;

@@ -7,7 +7,7 @@ LOGGING: dict[str, Any] = {
     "disable_existing_loggers": False,
     "formatters": {
         "default": {
-            "()": "pythonjsonlogger.json.JsonFormatter",
+            "()": "duly.core.log_formatter.RedactingJsonFormatter",
             "format": "{asctime}{levelname}{name}{message}",
             "style": "{",
         }

@@ -1,7 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.response import Response
 
 
@@ -9,6 +11,12 @@ class CursorPagination(pagination.CursorPagination):
     """Keyset pages as `{items, next_cursor}`. A subclass sets `ordering` to indexed columns."""
 
     page_size = 30
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except (ValidationError, ValueError, OverflowError) as error:
+            raise NotFound("cursor position is not a value of the ordering column") from error
 
     def get_next_cursor(self) -> str | None:
         link = self.get_next_link()

@@ -20,6 +20,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '@/components/ui/app-text';
 import { DURATIONS_MS } from '@/constants/motion';
 import { CONTENT_MAX_WIDTH, RADII, SPACING } from '@/constants/theme';
+import { useIsLocked } from '@/context/lock-state';
 import { createThemedStyles } from '@/hooks/use-colors';
 
 const DISMISS_DISTANCE = 80;
@@ -46,9 +47,10 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const offset = useSharedValue(windowHeight);
-  // The modal stays mounted until the sheet has slid out.
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) setIsMounted(true);
+  const isLocked = useIsLocked();
+  // The modal stays mounted until the sheet has slid out, and never mounts above the lock's own.
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted && !isLocked) setIsMounted(true);
 
   useEffect(() => {
     offset.set(withTiming(isVisible ? 0 : windowHeight, SLIDE_TIMING));

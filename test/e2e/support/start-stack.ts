@@ -2,7 +2,7 @@
 import { loadEnvironment, readEnvironmentFile } from '../../../dev/scripts/environment';
 import { definePreviewProcess, defineServerProcesses } from '../../../dev/scripts/processes';
 import { runStack } from '../../../dev/scripts/stack';
-import { PORTS, REGISTER_URL } from './addresses';
+import { PORTS, REGISTER_RATE_LIMIT, REGISTER_URL } from './addresses';
 
 const development = loadEnvironment();
 const databaseUrl = new URL(development.DATABASE_URL!);
@@ -25,6 +25,7 @@ const environment = {
   EMAIL_URL: `smtp://127.0.0.1:${PORTS.mail}`,
   // Every journey comes from one address.
   SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '10000',
+  REGISTER_RATE_LIMIT: String(REGISTER_RATE_LIMIT),
 };
 
 void runStack({
