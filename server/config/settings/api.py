@@ -1,6 +1,6 @@
 """Django REST framework and the OpenAPI file."""
 
-from config.environment import env
+from config.environment import get_required_variable
 
 MAX_JSON_BYTES = 64 * 1024
 DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_JSON_BYTES
@@ -13,7 +13,7 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "EXCEPTION_HANDLER": "duly.core.errors.handle_exception",
     # X-Forwarded-For entries beyond this many trusted proxies are client input and are ignored.
-    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", default=0),
+    "NUM_PROXIES": int(get_required_variable("TRUSTED_PROXY_COUNT")),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }

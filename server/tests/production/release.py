@@ -40,6 +40,7 @@ class Release:
             "REGISTER_DOCUMENT_URL": "https://register.invalid",
             "SECRET_KEY": secrets.token_urlsafe(50),
             "STORAGE_BUCKET": "duly",
+            "TRUSTED_PROXY_COUNT": "1",
         }
 
     def run_command(self, *arguments, **variables):

@@ -86,7 +86,6 @@ class ProductionStack:
             "REGISTER_STREAM_URL": self.register.url,
             "STORAGE_ENDPOINT_URL": self.storage.url,
             "STORAGE_REGION": self.storage.region,
-            "TRUSTED_PROXY_COUNT": "1",
         }
 
     def run_command(self, *arguments):
