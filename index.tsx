@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 import { nativeServices } from '@/device';
@@ -8,7 +9,8 @@ import { getApiUrl } from '@/device/api-url';
 const apiUrl = getApiUrl();
 
 function App(): ReactElement {
-  return <AppRoot apiUrl={apiUrl} services={nativeServices} />;
+  const { fontScale } = useWindowDimensions();
+  return <AppRoot apiUrl={apiUrl} services={nativeServices} fontScale={fontScale} />;
 }
 
 registerRootComponent(App);

@@ -11,6 +11,12 @@ const VARIANTS = [
   { colorScheme: 'light', width: 320, hasLargeText: true },
 ] as const;
 
+/** Tells the preview the text size, which selects its large-text layouts. */
+function setFontScale(scale: number) {
+  document.documentElement.style.fontSize = `${scale * 100}%`;
+  dispatchEvent(new Event('resize'));
+}
+
 /** Imitates a phone's 200% text size, with the app's limits for headlines, bars and icons. */
 function enlargeText() {
   const elements = [...document.querySelectorAll<HTMLElement>('body *')].filter(
@@ -79,13 +85,18 @@ export async function captureScreen(page: Page, name: string, { height = 844 } =
   for (const { colorScheme, width, hasLargeText } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
-    if (hasLargeText) await page.evaluate(enlargeText);
+    if (hasLargeText) {
+      await page.evaluate(setFontScale, 2);
+      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await page.evaluate(enlargeText);
+    }
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     images.push(await page.screenshot());
     if (width === 390)
       expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
   await page.evaluate(restoreText);
+  await page.evaluate(setFontScale, 1);
   await page.setViewportSize(originalViewport);
   await saveSheet(page, name, images);
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TILE_SIZE } from '@/components/ui/icon-tile';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useIsSingleColumn } from '@/hooks/use-is-compact';
 
 interface GroupedRowProps extends PropsWithChildren {
   isFirst: boolean;
@@ -20,9 +21,12 @@ export function GroupedRow({
   children,
 }: GroupedRowProps): ReactElement {
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={[styles.divider, hasInsetDivider && styles.insetDivider]} />}
+      {!isFirst && (
+        <View style={[styles.divider, hasInsetDivider && !isSingleColumn && styles.insetDivider]} />
+      )}
       {children}
     </View>
   );

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { SpringPressable, type SpringPressableProps } from '@/components/ui/spring-pressable';
 import { PRESSED_SCALES } from '@/constants/motion';
 import { SPACING, type ColorName } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsCompact, useIsSingleColumn } from '@/hooks/use-is-compact';
 
 export interface ListItemProps extends Omit<SpringPressableProps, 'style'> {
   title: string;
@@ -32,11 +32,13 @@ export function ListItem({
   ...pressableProps
 }: ListItemProps): ReactElement {
   const isCompact = useIsCompact();
+  const isSingleColumn = useIsSingleColumn();
   const hasChevron = Boolean(pressableProps.onPress) && !badge && trailing === undefined;
   const content = (
     <>
-      {leading}
+      {!isSingleColumn && leading}
       <View style={styles.text}>
+        {isSingleColumn && leading}
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>

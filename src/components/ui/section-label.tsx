@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1, letterSpacing: 0.7, textTransform: 'uppercase' },
+  title: { flex: 1, paddingVertical: SPACING.sm, letterSpacing: 0.7, textTransform: 'uppercase' },
 });
