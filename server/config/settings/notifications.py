@@ -11,7 +11,7 @@ PUSH_SENDER = get_required_variable("PUSH_SENDER")
 
 if PUSH_SENDER == GORUSH_SENDER:
     GORUSH_URL = get_required_variable("GORUSH_URL")
-    # One of the relay's `api.auth.tokens`.
+    # One of the relay's `api.auth.tokens`. Gorush 1.23 has no authentication of its own.
     GORUSH_TOKEN = get_required_variable("GORUSH_TOKEN")
     IOS_BUNDLE_ID = get_required_variable("IOS_BUNDLE_ID")
 

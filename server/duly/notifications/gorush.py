@@ -51,7 +51,6 @@ class GorushPushSender:
             "title": title,
             "message": body,
             "priority": "high",
-            "sound": "default",
             **build_platform_fields(data, collapse_id),
         }
         try:
@@ -68,6 +67,7 @@ def build_ios_fields(data: PushData, collapse_id: str) -> dict[str, Any]:
         # On Android the same field would broadcast to an FCM topic.
         "topic": settings.IOS_BUNDLE_ID,
         "push_type": "alert",
+        "sound": "default",
         "collapse_id": collapse_id,
         "data": {"body": dict(data)},
     }
@@ -77,7 +77,13 @@ def build_android_fields(data: PushData, collapse_id: str) -> dict[str, Any]:
     return {
         "platform": GORUSH_ANDROID,
         # FCM displays the push while the app is in the background, and reads this tag.
-        "android": {"notification": {"channel_id": ANDROID_CHANNEL_ID, "tag": collapse_id}},
+        "android": {
+            "notification": {
+                "channel_id": ANDROID_CHANNEL_ID,
+                "sound": "default",
+                "tag": collapse_id,
+            }
+        },
         # expo-notifications displays it in the foreground, and reads this one.
         "data": {"body": dict(data), "tag": collapse_id},
     }

@@ -54,8 +54,9 @@ def test_android_push_has_channel_tags_and_no_topic(gorush):
             "title": "ACME LTD",
             "message": "Accounts filed",
             "priority": "high",
-            "sound": "default",
-            "android": {"notification": {"channel_id": "updates", "tag": "order-42"}},
+            "android": {
+                "notification": {"channel_id": "updates", "sound": "default", "tag": "order-42"}
+            },
             "data": {"body": DATA, "tag": "order-42"},
         }
     ]
