@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { useMarkAlertsRead } from '@/api/alerts';
+import { getCompanyKey } from '@/api/companies';
 import { useAuth } from '@/context/auth';
 
 interface AlertTarget {
@@ -19,7 +20,7 @@ export function useOpenAlert(): (alert: AlertTarget) => void {
   return ({ id, company_number: number, section }) => {
     if (user) markRead({ ids: [id] });
     // The device's copy of the profile may be older than the change.
-    void queryClient.invalidateQueries({ queryKey: ['companies', number] });
+    void queryClient.invalidateQueries({ queryKey: getCompanyKey(number) });
     router.push({ pathname: '/company/[number]', params: { number, section } });
   };
 }

@@ -1,8 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { ALERTS_KEY } from '@/api/alerts';
+import { getCompanyKey } from '@/api/companies';
 import { ACCOUNT_SCOPE } from '@/api/query-client';
 import { WATCHES_KEY } from '@/api/watches';
 import { useAuth } from '@/context/auth';
@@ -10,9 +11,9 @@ import { useDeviceServices } from '@/context/device-services';
 import { useOpenAlert } from '@/hooks/use-open-alert';
 import { parsePushPayload, type PushPayload } from '@/lib/push-payload';
 
-function getAffectedQueryKeys(payload: PushPayload): readonly (readonly unknown[])[] {
+function getAffectedQueryKeys(payload: PushPayload): QueryKey[] {
   if (payload.type !== 'alert') return [[ACCOUNT_SCOPE, 'orders']];
-  return [ALERTS_KEY, WATCHES_KEY, ['companies', payload.company_number]];
+  return [ALERTS_KEY, WATCHES_KEY, getCompanyKey(payload.company_number)];
 }
 
 /** Refetches what a push is about, and opens its screen when it is tapped. */

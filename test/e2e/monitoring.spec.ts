@@ -30,12 +30,13 @@ async function listFollowedNumbers(token: string) {
   return items.map((watch: any) => watch.company_number);
 }
 
-/** Opens `url` and waits until the server has been told the device's push token. */
-async function openWithRegisteredDevice(page: Page, url: string) {
+/** Runs `action` and waits until the server has been told the device's push token. */
+async function waitForRegistration(page: Page, action: () => Promise<unknown>) {
   const registration = page.waitForResponse(
-    (response) => response.url().endsWith('/devices') && response.status() === 204,
+    (response) =>
+      response.url().endsWith('/devices') && response.request().postDataJSON()?.push_token != null,
   );
-  await page.goto(url);
+  await action();
   await registration;
 }
 
@@ -79,7 +80,7 @@ test('a new officer gives one alert and one push, also after a rerun', async ({ 
   await setPushPermission(page, 'granted');
   const { token } = await signIn(page);
   const number = await addFollowedCompany(token, 'CURLEW TILES LTD');
-  await openWithRegisteredDevice(page, '/alerts');
+  await waitForRegistration(page, () => page.goto('/alerts'));
 
   await changeCompany(number, 'officer', { name: 'HOLT, Maya' });
   await runMonitoring();
@@ -123,8 +124,7 @@ test('a streamed change sends a push that opens the profile', async ({ page }) =
   await page.goto(`/company/${number}`);
   await getButton(page, 'Follow').click();
   page.once('dialog', (prompt) => prompt.accept());
-  await getButton(page, 'Turn on notifications').click();
-  await page.waitForResponse((response) => response.url().endsWith('/devices'));
+  await waitForRegistration(page, () => getButton(page, 'Turn on notifications').click());
   await getButton(page, 'Back').click();
 
   await changeCompany(number, 'officer', { name: 'REED, Owen', publish: true });

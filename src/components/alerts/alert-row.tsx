@@ -32,11 +32,13 @@ export function AlertRow({ alert, onPress }: { alert: Alert; onPress: () => void
     <ListItem
       aria-label={[...flags, alert.company_name, alert.summary, time].join(', ')}
       title={alert.company_name}
-      detail={alert.summary}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={<View style={[styles.dot, isUnread && styles.unreadDot]} />}
       onPress={onPress}
     >
+      <AppText variant="detail" color={isUnread ? 'text' : 'textSecondary'}>
+        {alert.summary}
+      </AppText>
       <View style={styles.footer}>
         <AppText variant="detail" color="textTertiary" isTabular>
           {time}

@@ -15,7 +15,10 @@ import { WatchlistSummaryCard } from '@/components/watchlist/watchlist-summary-c
 import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/use-content-padding';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { filterWatches } from '@/lib/watchlist/filter';
+
+const FILTER_LABEL = 'Filter your companies';
 
 interface WatchListProps {
   watchlist: Watchlist;
@@ -25,6 +28,7 @@ interface WatchListProps {
 
 export function WatchList({ watchlist, banner, onRefresh }: WatchListProps): ReactElement {
   const contentPadding = useContentPadding();
+  const isCompact = useIsCompact();
   const now = useCurrentTime();
   const { removeWithUndo } = useWatchActions();
   const [query, setQuery] = useState('');
@@ -48,11 +52,13 @@ export function WatchList({ watchlist, banner, onRefresh }: WatchListProps): Rea
       ListHeaderComponent={
         <View style={styles.header}>
           {banner}
-          <WatchlistSummaryCard summary={watchlist.summary} now={now} />
+          {/* While filtering, the card gives its space to the matches above the keyboard. */}
+          {query === '' && <WatchlistSummaryCard summary={watchlist.summary} now={now} />}
           {watchlist.summary.is_behind && <CheckDelayBanner />}
           <SearchField
             icon="funnel-outline"
-            placeholder="Filter your companies"
+            aria-label={FILTER_LABEL}
+            placeholder={isCompact ? 'Filter' : FILTER_LABEL}
             returnKeyType="done"
             value={query}
             onChangeText={setQuery}
@@ -77,6 +83,7 @@ export function WatchList({ watchlist, banner, onRefresh }: WatchListProps): Rea
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       // Anchoring the visible rows would push a row that sorts to the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentPadding}

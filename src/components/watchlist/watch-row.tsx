@@ -30,7 +30,13 @@ interface WatchRowProps {
 export function WatchRow({ watch, now, onRemove }: WatchRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   const { company_number: number, company_name: name, status } = watch;
+
+  function openProfile(): void {
+    // A swipe that is released over the row is not a tap.
+    if (!isSwiping.current) router.push({ pathname: '/company/[number]', params: { number } });
+  }
 
   function handleSwipedOut(): void {
     onRemove();
@@ -45,6 +51,8 @@ export function WatchRow({ watch, now, onRemove }: WatchRowProps): ReactElement 
       overshootRight={false}
       animationOptions={SLIDE_SPRING}
       renderRightActions={() => <RemoveBackground />}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={() => playHaptic('impact')}
       onSwipeableOpen={handleSwipedOut}
       childrenContainerStyle={styles.foreground}
@@ -58,7 +66,7 @@ export function WatchRow({ watch, now, onRemove }: WatchRowProps): ReactElement 
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === 'remove') onRemove();
         }}
-        onPress={() => router.push({ pathname: '/company/[number]', params: { number } })}
+        onPress={openProfile}
       />
     </ReanimatedSwipeable>
   );
@@ -84,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     backgroundColor: colors.errorFill,
   },
   removeLabel: { alignItems: 'center', gap: 2 },

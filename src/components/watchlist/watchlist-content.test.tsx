@@ -80,7 +80,7 @@ it('says when monitoring falls behind while the screen is open', async () => {
 it('filters the list', async () => {
   await renderWatchlist();
 
-  fireEvent.changeText(screen.getByPlaceholderText('Filter your companies'), 'bakery');
+  fireEvent.changeText(screen.getByLabelText('Filter your companies'), 'bakery');
   await advanceTime(50);
 
   expect(listCompanyNames()).toEqual(['TERN BAKERY LTD']);

@@ -5,6 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import { REGISTER_URL } from './addresses';
 import { callApi } from './session';
 
+const SWIPE_DISTANCE = 220;
 const SWIPE_STEP_COUNT = 10;
 
 /** Sets the preview's notification permission. Call it before `page.goto`. */
@@ -54,21 +55,15 @@ export async function listPushes(companyNumber: string) {
   return items.filter((push: any) => push.data.company_number === companyNumber);
 }
 
-/** Drags `row` left by `distance` points, and returns a function that lifts the finger. */
-export async function dragLeft(row: Locator, distance: number) {
+export async function swipeLeft(row: Locator) {
   await row.scrollIntoViewIfNeeded();
   const box = (await row.boundingBox())!;
   const start = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
   const session = await row.page().context().newCDPSession(row.page());
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    const point = { ...start, x: start.x - (distance * step) / SWIPE_STEP_COUNT };
+    const point = { ...start, x: start.x - (SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
-export async function swipeLeft(row: Locator) {
-  const release = await dragLeft(row, 220);
-  await release();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
