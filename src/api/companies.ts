@@ -29,7 +29,8 @@ import type { FilingCategory } from '@/lib/company-sections';
 
 const SEARCH_SCOPE = 'company-search';
 
-function getCompanyKey(number: string, ...parts: string[]): QueryKey {
+/** The prefix of every query about a company. Invalidate it when the company has changed. */
+export function getCompanyKey(number: string, ...parts: string[]): QueryKey {
   return ['companies', number, ...parts];
 }
 
@@ -117,11 +118,6 @@ export function defineSearch(text: string): PagedResource<SearchPage> {
     fetchPage: ({ query, signal }) => searchCompanies({ query: { ...query, q: text }, signal }),
     getItemId: (company) => company.number,
   };
-}
-
-/** Makes the company's screens fetch again, for when it is known to have changed. */
-export function invalidateCompany(queryClient: QueryClient, number: string): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: getCompanyKey(number) });
 }
 
 /** Returns the text of the most recent search whose results are on the device. */

@@ -1,10 +1,10 @@
 import {
-  infiniteQueryOptions,
   useInfiniteQuery,
   useQueryClient,
   type InfiniteData,
   type QueryClient,
   type QueryKey,
+  type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
 
 import { readData } from '@/api/client';
@@ -62,10 +62,8 @@ export function collectItems<PageType extends Page>(
 function buildOptions<PageType extends Page>(
   resource: PagedResource<PageType>,
   refresh?: true,
-): ReturnType<
-  typeof infiniteQueryOptions<PageType, ApiError, InfiniteData<PageType>, QueryKey, number>
-> {
-  return infiniteQueryOptions({
+): UseInfiniteQueryOptions<PageType, ApiError, InfiniteData<PageType>, QueryKey, number> {
+  return {
     queryKey: resource.queryKey,
     queryFn: ({ pageParam, signal }) =>
       readData(resource.fetchPage({ query: { page: pageParam, refresh }, signal })),
@@ -74,7 +72,7 @@ function buildOptions<PageType extends Page>(
     staleTime: ({ state }) =>
       state.data?.pages.some((page) => page.is_stale) ? 0 : REGISTER_STALE_TIME_MS,
     meta: { persist: true },
-  });
+  };
 }
 
 export function usePagedResource<PageType extends Page>(
@@ -112,7 +110,9 @@ export async function loadLeadingPages<PageType extends Page>(
   pageCount: number,
 ): Promise<PageType[]> {
   const options = buildOptions(resource);
-  const savedPages = queryClient.getQueryData(options.queryKey)?.pages.slice(0, pageCount) ?? [];
+  const savedPages =
+    queryClient.getQueryData<InfiniteData<PageType>>(options.queryKey)?.pages.slice(0, pageCount) ??
+    [];
   const isComplete = savedPages.length === pageCount || savedPages.at(-1)?.next_page === null;
   // A fetch in progress would be joined, and it returns only the pages that it was started for.
   await queryClient.cancelQueries({ queryKey: resource.queryKey });

@@ -1,9 +1,9 @@
 import {
-  queryOptions,
   useQuery,
   useQueryClient,
   type QueryClient,
   type QueryKey,
+  type UseQueryOptions,
 } from '@tanstack/react-query';
 
 import { readData } from '@/api/client';
@@ -32,14 +32,14 @@ export interface LoadedResource<Data> {
 function buildOptions<Data extends Retrieved>(
   resource: SingleResource<Data>,
   refresh?: true,
-): ReturnType<typeof queryOptions<Data>> {
-  return queryOptions({
+): UseQueryOptions<Data> {
+  return {
     queryKey: resource.queryKey,
     queryFn: ({ signal }) => readData(resource.fetchData({ query: { refresh }, signal })),
     staleTime: ({ state: { data } }) =>
       data && (data.is_stale || resource.isIncomplete?.(data)) ? 0 : REGISTER_STALE_TIME_MS,
     meta: { persist: true },
-  });
+  };
 }
 
 export function useSingleResource<Data extends Retrieved>(

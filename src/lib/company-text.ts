@@ -8,20 +8,18 @@ import type {
   Deadline,
   Filing,
   FilingPage,
-  LastAccounts,
   Officer,
   OfficerPage,
   Practitioner,
   PreviousName,
   RiskIndicator,
   CompanySicCode,
-  Status,
 } from '@/api/generated';
 import type { Tone } from '@/constants/theme';
 import { formatCount, formatDate, formatDateTime, formatNumber, joinDetails } from '@/lib/format';
 
 export const NONE_ON_RECORD = 'None on record';
-export const HELD_ELSEWHERE = 'Not held by the register';
+const HELD_ELSEWHERE = 'Not held by the register';
 export const SOLVENT_CASE_NOTE =
   'A solvent procedure: the directors declared that all debts can be paid.';
 
@@ -32,10 +30,6 @@ export const SEVERITY_TONES: Record<RiskIndicator['severity'], Tone> = {
   notice: 'accent',
   clear: 'success',
 };
-
-export function getStatusTone({ tone }: Status): Tone {
-  return tone === 'danger' ? 'error' : tone;
-}
 
 /** "Created 3 Mar 2025", or null without a date */
 export function labelDate(label: string, date: string | null): string | null {
@@ -56,13 +50,13 @@ export function describeSicCode({ code, title }: CompanySicCode): string {
   return title ? `${code} ${title}` : code;
 }
 
-export function describeTenure(tenure: Officer | Appointment): string {
-  return joinDetails([
+export function listTenureDates(tenure: Officer | Appointment): string[] {
+  return [
     labelDate('Appointed', tenure.appointed_on) ??
       labelDate('Appointed before', tenure.appointed_before),
     labelDate('Resigned', tenure.resigned_on),
     !tenure.is_current && !tenure.resigned_on && 'Served until the company closed',
-  ]);
+  ].filter((line) => typeof line === 'string');
 }
 
 export function describeFiling(filing: Filing): string {
@@ -109,8 +103,8 @@ export function describeDeadline({ due_on, is_overdue }: Deadline): string {
   return `${is_overdue ? 'Overdue since' : 'Due'} ${formatDate(due_on)}`;
 }
 
-export function describeLastAccounts({ type, made_up_to }: LastAccounts): string {
-  return joinDetails([labelDate('Last made up to', made_up_to), made_up_to && type?.label]);
+export function describeLastPeriod(deadline: Deadline): string | null {
+  return labelDate('Last made up to', deadline.last_made_up_to);
 }
 
 export function describeNamePeriod({ effective_from, ceased_on }: PreviousName): string {
@@ -119,8 +113,16 @@ export function describeNamePeriod({ effective_from, ceased_on }: PreviousName):
   return labelDate('Until', ceased_on) ?? labelDate('From', effective_from) ?? '';
 }
 
+/** "3 current, 2 former", without the labels whose count is zero */
+function joinCounts(countsByLabel: Record<string, number>): string {
+  return Object.entries(countsByLabel)
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${formatNumber(count)} ${label}`)
+    .join(', ');
+}
+
 export function summarizeOfficers({ total_count, current_count }: OfficerPage): string {
-  return `${formatNumber(current_count)} current, ${formatNumber(total_count - current_count)} former`;
+  return joinCounts({ current: current_count, former: total_count - current_count });
 }
 
 export function summarizeFilings({ total_count }: FilingPage): string {
@@ -128,7 +130,7 @@ export function summarizeFilings({ total_count }: FilingPage): string {
 }
 
 export function summarizeCharges({ outstanding_count, satisfied_count }: ChargePage): string {
-  return `${formatNumber(outstanding_count)} outstanding, ${formatNumber(satisfied_count)} satisfied`;
+  return joinCounts({ outstanding: outstanding_count, satisfied: satisfied_count });
 }
 
 /** An empty section proves nothing when another registrar keeps the body's records. */

@@ -11,7 +11,7 @@ const recentCompanySchema = z.object({
   status: z.object({
     key: z.string(),
     label: z.string(),
-    tone: z.enum(['success', 'warning', 'danger', 'neutral']),
+    tone: z.enum(['success', 'warning', 'error', 'neutral']),
   }),
 });
 

@@ -19,12 +19,10 @@ export function createFakeDocumentService(): jest.Mocked<Omit<DocumentService, '
     createPdf: jest.fn().mockResolvedValue(CREATED_PDF_URI),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     deleteFile: jest.fn(),
-    pickPdf: jest
-      .fn()
-      .mockResolvedValue({
-        uri: 'file:///cache/picked.pdf',
-        name: 'certificate.pdf',
-        mimeType: 'application/pdf',
-      }),
+    pickPdf: jest.fn().mockResolvedValue({
+      uri: 'file:///cache/picked.pdf',
+      name: 'certificate.pdf',
+      mimeType: 'application/pdf',
+    }),
   };
 }

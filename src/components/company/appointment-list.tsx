@@ -16,7 +16,7 @@ import { GradientHeader } from '@/components/ui/gradient-header';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/use-content-padding';
-import { describeTenure, NONE_ON_RECORD } from '@/lib/company-text';
+import { listTenureDates, NONE_ON_RECORD } from '@/lib/company-text';
 import { formatCount, joinDetails } from '@/lib/format';
 import { groupItems, sortCurrentFirst } from '@/lib/grouped-rows';
 
@@ -40,8 +40,10 @@ export function AppointmentList({ list, firstPage }: AppointmentListProps): Reac
             number={row.item.company_number}
             name={row.item.company_name}
             status={row.item.company_status}
-            detail={joinDetails([row.item.company_number, row.item.role.label])}
-            secondDetail={describeTenure(row.item)}
+            details={[
+              joinDetails([row.item.company_number, row.item.role.label]),
+              ...listTenureDates(row.item),
+            ]}
           />
         </TitledRow>
       )}

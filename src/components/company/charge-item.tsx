@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Charge } from '@/api/generated';
-import { CompanyStatusBadge } from '@/components/company/company-status-badge';
 import { DetailLine } from '@/components/company/detail-line';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
+import { StatusBadge } from '@/components/ui/status-badge';
 import { SPACING } from '@/constants/theme';
-import { describeChargeDates, describePersonsEntitled, getStatusTone } from '@/lib/company-text';
+import { describeChargeDates, describePersonsEntitled } from '@/lib/company-text';
 
 export function ChargeItem({ charge }: { charge: Charge }): ReactElement {
   return (
@@ -18,14 +18,14 @@ export function ChargeItem({ charge }: { charge: Charge }): ReactElement {
       leading={
         <IconTile
           icon={charge.status.tone === 'warning' ? 'lock-closed' : 'lock-open'}
-          tone={getStatusTone(charge.status)}
+          tone={charge.status.tone}
         />
       }
     >
       <DetailLine text={charge.title} />
       <DetailLine text={charge.particulars} />
       <View style={styles.badge}>
-        <CompanyStatusBadge status={charge.status} />
+        <StatusBadge label={charge.status.label} tone={charge.status.tone} />
       </View>
     </ListItem>
   );

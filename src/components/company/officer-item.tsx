@@ -5,7 +5,7 @@ import { DetailLine } from '@/components/company/detail-line';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
 import { openOfficer } from '@/lib/company-links';
-import { describeTenure } from '@/lib/company-text';
+import { listTenureDates } from '@/lib/company-text';
 import { joinDetails } from '@/lib/format';
 
 export function OfficerItem({ officer }: { officer: Officer }): ReactElement {
@@ -24,7 +24,7 @@ export function OfficerItem({ officer }: { officer: Officer }): ReactElement {
       }
       onPress={officerId ? () => openOfficer(officerId) : undefined}
     >
-      <DetailLine text={describeTenure(officer)} />
+      <DetailLine text={listTenureDates(officer).join('\n')} />
     </ListItem>
   );
 }

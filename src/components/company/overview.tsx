@@ -16,20 +16,18 @@ import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
 import {
   describeDeadline,
-  describeLastAccounts,
+  describeLastPeriod,
   describeNamePeriod,
   describeSource,
-  labelDate,
 } from '@/lib/company-text';
 
 interface DeadlineItemProps {
   title: string;
   deadline: Deadline;
-  lastFiled: string | null;
   onPress: () => void;
 }
 
-function DeadlineItem({ title, deadline, lastFiled, onPress }: DeadlineItemProps): ReactElement {
+function DeadlineItem({ title, deadline, onPress }: DeadlineItemProps): ReactElement {
   return (
     <ListItem
       title={title}
@@ -37,17 +35,13 @@ function DeadlineItem({ title, deadline, lastFiled, onPress }: DeadlineItemProps
       leading={<IconTile icon="calendar" tone={deadline.is_overdue ? 'error' : 'accent'} />}
       onPress={onPress}
     >
-      <DetailLine text={lastFiled} />
+      <DetailLine text={describeLastPeriod(deadline)} />
     </ListItem>
   );
 }
 
 function Deadlines({ profile, onSelect }: Pick<OverviewProps, 'profile' | 'onSelect'>): ReactNode {
-  const {
-    accounts_deadline: accounts,
-    confirmation_statement_deadline: statement,
-    last_accounts: lastAccounts,
-  } = profile;
+  const { accounts_deadline: accounts, confirmation_statement_deadline: statement } = profile;
   if (!accounts && !statement) return null;
   return (
     <Section title="Deadlines">
@@ -56,7 +50,6 @@ function Deadlines({ profile, onSelect }: Pick<OverviewProps, 'profile' | 'onSel
           <DeadlineItem
             title="Next accounts"
             deadline={accounts}
-            lastFiled={lastAccounts && describeLastAccounts(lastAccounts)}
             onPress={() => onSelect({ section: 'filings', category: 'accounts' })}
           />
         )}
@@ -64,7 +57,6 @@ function Deadlines({ profile, onSelect }: Pick<OverviewProps, 'profile' | 'onSel
           <DeadlineItem
             title="Next confirmation statement"
             deadline={statement}
-            lastFiled={labelDate('Last made', statement.last_made_up_to)}
             onPress={() => onSelect({ section: 'filings', category: 'confirmation' })}
           />
         )}

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CompanyProfile } from '@/api/generated';
-import { CompanyStatusBadge } from '@/components/company/company-status-badge';
 import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { ButtonRow } from '@/components/ui/button-row';
 import { GradientHeader } from '@/components/ui/gradient-header';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
+import { StatusBadge } from '@/components/ui/status-badge';
 import { FollowButton } from '@/components/watchlist/follow-button';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { ColorSchemeContext } from '@/context/color-scheme';
 import { useCopyText } from '@/hooks/use-copy-text';
 import { describeSicCode, labelDate } from '@/lib/company-text';
 import { joinDetails } from '@/lib/format';
@@ -42,7 +43,11 @@ export function ProfileHeader({
       <View>
         <View style={styles.topRow}>
           <View style={styles.badge}>
-            <CompanyStatusBadge status={profile.status} />
+            {/* The gradient is the same in both themes, and so is the badge on it. */}
+
+            <ColorSchemeContext value="light">
+              <StatusBadge label={profile.status.label} tone={profile.status.tone} />
+            </ColorSchemeContext>
           </View>
           <SpringPressable
             aria-label={`Copy company number ${profile.number}`}
@@ -77,9 +82,9 @@ export function ProfileHeader({
           icon="location-outline"
           text={profile.registered_office?.address ?? 'No address on the register'}
         />
-        {profile.sic_codes.length > 0 && (
-          <Fact icon="pricetag-outline" text={profile.sic_codes.map(describeSicCode).join('\n')} />
-        )}
+        {profile.sic_codes.map((sicCode, index) => (
+          <Fact key={index} icon="pricetag-outline" text={describeSicCode(sicCode)} />
+        ))}
       </View>
       <ButtonRow>
         <FollowButton companyNumber={profile.number} companyName={profile.name} variant="header" />

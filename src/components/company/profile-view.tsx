@@ -54,8 +54,9 @@ export function ProfileView({
   const content = useSectionContent(profile, selection, selectSection);
   const tabs = <SectionTabs selection={selection} onSelect={selectSection} />;
 
-  function refresh(): Promise<unknown> {
-    return Promise.all([onRefresh(), content.refresh()]);
+  async function refresh(): Promise<void> {
+    await onRefresh();
+    await content.refresh();
   }
 
   return (

@@ -19,6 +19,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
 const UNAVAILABLE = new ErrorReply(503, 'register_unavailable', "The register isn't answering.");
 
 async function renderProfile(section: string, routes: FakeRoutes = {}) {
@@ -118,7 +120,7 @@ describe('sections', () => {
       '1 former',
       'Priya Nair',
       'Director',
-      'Appointed 21 Feb 2013 · Resigned 2 May 2024',
+      'Appointed 21 Feb 2013 Resigned 2 May 2024',
     ]);
   });
 

@@ -102,6 +102,10 @@ export function useSectionContent(
     list,
     responses: list.pages ?? [],
     updateError: list.pages ? list.error : null,
-    refresh: list.refresh,
+    refresh: async () => {
+      await list.refresh();
+      // The checks rest on this section, so they must not contradict it.
+      if (riskReport.data) await riskReport.retry();
+    },
   };
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { CompanyProfile } from '@/api/generated';
 import { useExportReport } from '@/components/report/use-export-report';
@@ -51,7 +52,7 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
     <BottomSheet
       isVisible={isVisible}
       title="Export a report"
-      description="The profile, deadlines and previous names are always included."
+      description="The company profile is always included."
       onClose={onClose}
       footer={
         <>
@@ -87,9 +88,11 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
           />
         ))}
       </GroupedList>
-      <AppText variant="caption" color="textTertiary" isCentered>
+      <AppText variant="caption" color="textTertiary" isCentered style={styles.source}>
         {describeSource(retrievedAt)}
       </AppText>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ source: { alignSelf: 'center', maxWidth: 260 } });

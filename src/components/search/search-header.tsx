@@ -1,16 +1,17 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { GradientHeader } from '@/components/ui/gradient-header';
 import { Logo } from '@/components/ui/logo';
 import { SearchField } from '@/components/ui/search-field';
 import { TextButton } from '@/components/ui/text-button';
-import { SPACING } from '@/constants/theme';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { BAR_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 
 export const SEARCH_PROMPT = 'Search by name or company number';
 const SEARCH_MAX_LENGTH = 160;
+/** On a narrower screen, the field would clip the prompt. */
+const FULL_PROMPT_MIN_WIDTH = 384;
 
 interface SearchHeaderProps {
   text: string;
@@ -19,7 +20,7 @@ interface SearchHeaderProps {
 
 /** A title card that shrinks to a bar during a search. The field stays mounted, so it keeps focus. */
 export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactElement {
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
   const input = useRef<TextInput>(null);
   const [hasStarted, setHasStarted] = useState(false);
 
@@ -57,7 +58,12 @@ export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactEl
           onChangeText={onChangeText}
           onFocus={() => setHasStarted(true)}
           aria-label={SEARCH_PROMPT}
-          placeholder={isCompact || hasStarted ? 'Name or number' : SEARCH_PROMPT}
+          placeholder={
+            hasStarted || width / fontScale < FULL_PROMPT_MIN_WIDTH
+              ? 'Name or number'
+              : SEARCH_PROMPT
+          }
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           maxLength={SEARCH_MAX_LENGTH}
           boxStyle={hasStarted && styles.barField}
           style={styles.input}

@@ -45,7 +45,7 @@ function RecentCompanies({ companies }: { companies: RecentCompany[] }): ReactEl
             number={number}
             name={name}
             status={status}
-            detail={joinDetails([number, town])}
+            details={[joinDetails([number, town])]}
           />
         ))}
       </GroupedList>

@@ -63,11 +63,13 @@ export function SearchResults({ text }: { text: string }): ReactElement {
         <TitledRow row={row}>
           <CompanyItem
             {...row.item}
-            detail={joinDetails([
-              row.item.number,
-              row.item.incorporated_on && formatDate(row.item.incorporated_on),
-            ])}
-            secondDetail={row.item.town}
+            details={[
+              joinDetails([
+                row.item.number,
+                row.item.incorporated_on && formatDate(row.item.incorporated_on),
+              ]),
+              row.item.town ?? '',
+            ]}
           />
         </TitledRow>
       )}

@@ -9,7 +9,7 @@ import {
 import { ErrorReply, installFakeApi, NO_CONNECTION, type FakeRequest } from '@test/fake-api';
 
 import { setApiUrl } from '@/api/client';
-import { defineFilings, invalidateCompany } from '@/api/companies';
+import { defineFilings } from '@/api/companies';
 import { loadLeadingPages } from '@/api/paged-resource';
 import { loadReport } from '@/lib/report/load-report';
 
@@ -37,7 +37,7 @@ function createFixture(filingCount: number) {
   });
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   async function disconnect() {
-    await invalidateCompany(queryClient, COMPANY_NUMBER);
+    await queryClient.invalidateQueries();
     for (const route of Object.keys(api.routes)) api.routes[route] = NO_CONNECTION;
   }
   return { api, queryClient, disconnect };

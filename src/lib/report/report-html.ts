@@ -1,4 +1,4 @@
-import { describeSource, getStatusTone } from '@/lib/company-text';
+import { describeSource } from '@/lib/company-text';
 import { joinDetails } from '@/lib/format';
 import { html } from '@/lib/report/html';
 import { buildBadge } from '@/lib/report/report-blocks';
@@ -42,7 +42,7 @@ export function buildReportHtml(data: ReportData): string {
           <span class="brand">Duly</span><span class="detail">Company report</span>
         </div>
         <header>
-          ${buildBadge(profile.status.label, getStatusTone(profile.status))}
+          ${buildBadge(profile.status.label, profile.status.tone)}
           <h1>${profile.name}</h1>
           <p>${joinDetails([`Company number ${profile.number}`, profile.type.label])}</p>
         </header>

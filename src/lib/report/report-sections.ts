@@ -14,15 +14,13 @@ import {
   describeControlPeriod,
   describeDeadline,
   describeEmptySection,
-  describeLastAccounts,
+  describeLastPeriod,
   describeNamePeriod,
   describePersonsEntitled,
   describePractitioner,
   describeSicCode,
-  describeTenure,
-  getStatusTone,
-  labelDate,
   listControlNotes,
+  listTenureDates,
   SEVERITY_TONES,
   SOLVENT_CASE_NOTE,
   summarizeCharges,
@@ -64,11 +62,7 @@ function buildListSection({ title, page, summary, rows, isHeldElsewhere }: ListS
 }
 
 export function buildProfileSection(profile: CompanyProfile): Markup {
-  const {
-    accounts_deadline: accounts,
-    confirmation_statement_deadline: statement,
-    last_accounts: lastAccounts,
-  } = profile;
+  const { accounts_deadline: accounts, confirmation_statement_deadline: statement } = profile;
   return buildSection('Profile', '', [
     buildRow(
       'Registered office',
@@ -78,12 +72,10 @@ export function buildProfileSection(profile: CompanyProfile): Markup {
     profile.ceased_on && buildRow('Closed', formatDate(profile.ceased_on)),
     profile.sic_codes.map((sicCode) => buildRow('Nature of business', describeSicCode(sicCode))),
     accounts &&
-      buildRow('Next accounts', describeDeadline(accounts), [
-        lastAccounts && describeLastAccounts(lastAccounts),
-      ]),
+      buildRow('Next accounts', describeDeadline(accounts), [describeLastPeriod(accounts)]),
     statement &&
       buildRow('Confirmation statement', describeDeadline(statement), [
-        labelDate('Last made', statement.last_made_up_to),
+        describeLastPeriod(statement),
       ]),
     profile.previous_names.map((previous) =>
       buildRow('Previous name', previous.name, [describeNamePeriod(previous)]),
@@ -122,7 +114,7 @@ export function buildOfficersSection(page: OfficerPage, isHeldElsewhere: boolean
         officer.is_current ? 'accent' : 'neutral',
       ),
       officer.name,
-      [joinDetails([officer.role.label, describeTenure(officer)])],
+      [joinDetails([officer.role.label, ...listTenureDates(officer)])],
     ),
   );
   return buildListSection({
@@ -136,11 +128,10 @@ export function buildOfficersSection(page: OfficerPage, isHeldElsewhere: boolean
 
 export function buildChargesSection(page: ChargePage, isHeldElsewhere: boolean): Markup {
   const rows = page.items.map((charge) =>
-    buildRow(
-      buildBadge(charge.status.label, getStatusTone(charge.status)),
-      describePersonsEntitled(charge),
-      [joinDetails([charge.title, describeChargeDates(charge)]), charge.particulars],
-    ),
+    buildRow(buildBadge(charge.status.label, charge.status.tone), describePersonsEntitled(charge), [
+      joinDetails([charge.title, describeChargeDates(charge)]),
+      charge.particulars,
+    ]),
   );
   return buildListSection({
     title: TITLES.charges,

@@ -19,6 +19,8 @@ export async function scrollToEnd(page: Page, testId: string) {
 
 /** Presses Create PDF, and prints the document that the preview hands to the print dialog. */
 export async function createReport(page: Page) {
+  // An open print dialog would block `popup.pdf`.
+  await page.context().addInitScript(() => (window.print = () => undefined));
   const popupPromise = page.waitForEvent('popup');
   await page.getByRole('button', { name: 'Create PDF' }).click();
   const popup = await popupPromise;

@@ -40,7 +40,7 @@ def build_insolvent_companies():
                 build_case(
                     "compulsory-liquidation",
                     {"petitioned-on": get_past_date(300), "wound-up-on": get_past_date(210)},
-                    practitioners=["The Official Receiver Or Ipswich"],
+                    practitioners=["Martin Keane"],
                 ),
                 build_case(
                     "in-administration",
