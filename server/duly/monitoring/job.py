@@ -76,14 +76,18 @@ def poll_next_company(periodic_priority: Priority) -> PollOutcome | None:
         (periodic_priority, schedule.get_periodic_companies),
     )
     for priority, get_candidates in queues:
-        if has_quota(priority) and (company := schedule.claim_company(get_candidates())):
-            return poll_company(claimed=company, client=RegisterClient(priority))
+        if company := schedule.claim_company(get_candidates()):
+            if has_quota_for_leases(priority):
+                return poll_company(claimed=company, client=RegisterClient(priority))
+            schedule.release_company(company)
     return None
 
 
-def has_quota(priority: Priority) -> bool:
+def has_quota_for_leases(priority: Priority) -> bool:
+    """Return whether every poll in flight can finish. One that is cut short wastes its requests."""
+    request_count = MIN_REQUESTS_PER_POLL * schedule.count_leases()
     try:
-        return get_remaining_quota(priority) >= MIN_REQUESTS_PER_POLL
+        return get_remaining_quota(priority) >= request_count
     except RegisterError as error:
         logger.warning("polling paused", extra={"error": str(error)})
         return False

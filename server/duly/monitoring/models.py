@@ -68,6 +68,11 @@ class WatchedCompany(models.Model):
                 condition=Q(poll_due_at__isnull=False),
                 name="company_triggered_polls",
             ),
+            models.Index(
+                fields=["lease_expires_at"],
+                condition=Q(lease_expires_at__isnull=False),
+                name="company_leases",
+            ),
         ]
 
     def __str__(self) -> str:

@@ -73,6 +73,10 @@ def claim_company(candidates: QuerySet[WatchedCompany]) -> WatchedCompany | None
     return company
 
 
+def count_leases() -> int:
+    return WatchedCompany.objects.filter(lease_expires_at__gt=timezone.now()).count()
+
+
 def release_company(claimed: WatchedCompany) -> None:
     """End the lease on `claimed` and leave it due."""
     WatchedCompany.objects.filter(pk=claimed.pk, lease_expires_at=claimed.lease_expires_at).update(
