@@ -28,7 +28,7 @@ export function ChatStatusBanner({
 
   function renderBanner(): ReactElement {
     if (!isOnline) {
-      const message = "You're offline. Messages send when you're back.";
+      const message = "You're offline. Messages will send later.";
       return <Banner tone="warning" icon="cloud-offline" message={message} />;
     }
     if (isInterrupted) return <Banner tone="warning" icon="sync" message="Reconnecting…" />;

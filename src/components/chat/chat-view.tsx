@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,9 +10,11 @@ import { Composer } from '@/components/chat/composer';
 import { MessageList } from '@/components/chat/message-list';
 import { useOpenConversation } from '@/components/chat/use-open-conversation';
 import { TopBar } from '@/components/navigation/top-bar';
+import { IconButton } from '@/components/ui/icon-button';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { useObservable } from '@/hooks/use-observable';
 import type { ChatClient } from '@/lib/chat/chat-client';
+import type { ChatRole } from '@/lib/chat/frames';
 import { buildRows } from '@/lib/chat/rows';
 
 interface ChatViewProps {
@@ -33,8 +36,8 @@ export function ChatView({ client, orderId }: ChatViewProps): ReactElement {
     pending.filter((message) => message.orderId === orderId),
   );
   const isLoading = !details && !syncError;
-  const isWritable = syncError?.status !== 404 && !details?.is_closed;
-  const hasRows = rows.length > 0 && !isLoading;
+  const isAvailable = syncError?.status !== 404 && !details?.is_closed;
+  const hasRows = rows.length > 0 && isAvailable && !isLoading;
 
   return (
     // The composer's own bottom inset lies under the open keyboard.
@@ -43,8 +46,15 @@ export function ChatView({ client, orderId }: ChatViewProps): ReactElement {
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <ScreenLayout header={<TopBar title={details?.company_name ?? 'Chat'} />}>
-        {(details !== null || hasRows) && (
+      <ScreenLayout
+        header={
+          <TopBar
+            title={details?.company_name ?? 'Chat'}
+            trailing={details && <ApplicationButton orderId={orderId} role={details.role} />}
+          />
+        }
+      >
+        {isAvailable && (details !== null || hasRows) && (
           <ChatStatusBanner
             connection={client.connection}
             hasSyncFailed={syncError !== null}
@@ -63,7 +73,7 @@ export function ChatView({ client, orderId }: ChatViewProps): ReactElement {
         ) : (
           <ChatPlaceholder state={state} onRetry={() => conversation.sync()} />
         )}
-        {isWritable && (
+        {isAvailable && (
           <Composer
             draft={conversation.draft}
             onSend={(body, attachment) => client.outbox.enqueue(orderId, body, attachment)}
@@ -71,6 +81,19 @@ export function ChatView({ client, orderId }: ChatViewProps): ReactElement {
         )}
       </ScreenLayout>
     </KeyboardAvoidingView>
+  );
+}
+
+/** A notification opens the chat directly, with no application screen to go back to. */
+function ApplicationButton({ orderId, role }: { orderId: string; role: ChatRole }): ReactElement {
+  const pathname = role === 'agent' ? '/agent/[id]' : '/orders/[id]';
+  return (
+    <IconButton
+      icon="document-text-outline"
+      label="View application"
+      size={22}
+      onPress={() => router.dismissTo({ pathname, params: { id: orderId } })}
+    />
   );
 }
 

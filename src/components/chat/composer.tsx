@@ -37,8 +37,8 @@ export function Composer({ draft, onSend }: ComposerProps): ReactElement {
 
   function send(): void {
     // A second tap can arrive before the emptied draft is rendered.
-    if (draft.get() === EMPTY_DRAFT) return;
     const current = draft.get();
+    if (current === EMPTY_DRAFT) return;
     draft.set(EMPTY_DRAFT);
     onSend(current.text.trim(), current.attachment);
   }
@@ -51,7 +51,7 @@ export function Composer({ draft, onSend }: ComposerProps): ReactElement {
       {attachment && (
         <View style={styles.attachment}>
           <Image
-            alt=""
+            accessibilityLabel="Attached photo"
             source={{ uri: attachment.file.uri }}
             cachePolicy="none"
             style={styles.thumbnail}

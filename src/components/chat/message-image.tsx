@@ -78,7 +78,7 @@ function Thumbnail({ row, image, uri, hasFailed, onOpen, onError }: ThumbnailPro
       )}
       {uri ? (
         <Image
-          alt=""
+          accessibilityLabel="Photo"
           // The link changes as it is renewed. The photo is private, so it stays off the disk.
           source={{ uri, cacheKey: row.id }}
           cachePolicy="memory"

@@ -27,7 +27,11 @@ export function MessageInput({
   return (
     <View style={[styles.box, isInvalid && styles.invalid]}>
       {/* An invisible copy sets the height. Its last space gives a trailing line break a line. */}
-      <Text aria-hidden style={[styles.text, styles.copy]}>{`${value} `}</Text>
+      <Text
+        accessibilityElementsHidden
+        importantForAccessibility="no"
+        style={[styles.text, styles.copy]}
+      >{`${value} `}</Text>
       <TextInput
         aria-label="Message"
         multiline

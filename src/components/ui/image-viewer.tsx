@@ -105,7 +105,7 @@ function ViewerBar({ title, onClose, onToggleZoom }: ViewerBarProps): ReactEleme
       >
         {title}
       </AppText>
-      <IconButton icon="search" label="Zoom in or out" size={22} onPress={onToggleZoom} />
+      <IconButton icon="expand" label="Zoom in or out" size={22} onPress={onToggleZoom} />
     </View>
   );
 }

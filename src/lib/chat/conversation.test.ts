@@ -159,3 +159,12 @@ it('ignores a read number older than the one it has', async () => {
 
   expect(conversation.state.get().readNumbers.agent).toBe(3);
 });
+
+it('forgets its messages when the founder deletes their account', async () => {
+  const { getNumbers, history, socket } = await openConversation(3);
+
+  const conversation = { ...history.getStatus(), is_closed: true, last_number: 0 };
+  socket.receive({ type: 'heartbeat', conversation });
+
+  expect(getNumbers()).toEqual([]);
+});

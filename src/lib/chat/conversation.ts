@@ -132,7 +132,7 @@ export class Conversation {
       this.update({ details: conversation, messages: merged, syncError: null });
       this.applyStatus(conversation);
       this.reportRead();
-      // An empty page ends the catch-up even with a gap, as after the chat is deleted.
+      // An empty page ends the catch-up even with a gap, so that it cannot loop.
       if (items.length > 0 && this.hasGap()) this.isSyncRequested = true;
     } catch (error) {
       this.update({ syncError: toApiError(error) });
@@ -140,6 +140,11 @@ export class Conversation {
   }
 
   private applyStatus(status: ConversationStatus): void {
+    if (status.is_closed) {
+      // The server has deleted the messages with the founder's account.
+      this.lastNumber = 0;
+      this.update({ details: status, messages: [] });
+    }
     this.lastNumber = Math.max(this.lastNumber, status.last_number);
     this.receiveReadNumber('founder', status.founder_read_number);
     this.receiveReadNumber('agent', status.agent_read_number);
