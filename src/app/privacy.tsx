@@ -14,7 +14,7 @@ export default function PrivacyScreen(): ReactElement {
     <ScrollScreen header={<TopBar title="Privacy" />}>
       <GradientHeader>
         <AppText role="heading" variant="title" color="onFill">
-          What we store, and for how long
+          Your data in Duly
         </AppText>
         <AppText color="onGradientSecondary">
           Duly has no adverts and no trackers. You can search without an account, and delete yours

@@ -2,8 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { CodeStep } from '@/components/account/code-step';
 import { EmailStep } from '@/components/account/email-step';
-import { TopBar } from '@/components/navigation/top-bar';
-import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { useAuth } from '@/context/auth';
 import { goBack } from '@/lib/navigation';
 
@@ -20,13 +18,8 @@ export default function SignInScreen(): ReactElement {
     pendingAction?.();
   }, [isSignedIn, pendingAction]);
 
-  return (
-    <ScrollScreen header={<TopBar dismissKind="close" onDismiss={() => goBack()} />}>
-      {recipient === null ? (
-        <EmailStep email={email} onEmailChange={setEmail} onCodeSent={setRecipient} />
-      ) : (
-        <CodeStep email={recipient} onChangeEmail={() => setRecipient(null)} />
-      )}
-    </ScrollScreen>
-  );
+  if (recipient === null) {
+    return <EmailStep email={email} onEmailChange={setEmail} onCodeSent={setRecipient} />;
+  }
+  return <CodeStep email={recipient} onChangeEmail={() => setRecipient(null)} />;
 }

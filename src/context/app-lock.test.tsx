@@ -1,3 +1,4 @@
+import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Modal, Platform } from 'react-native';
@@ -134,11 +135,23 @@ describe('timeout', () => {
 });
 
 describe('cover', () => {
-  it('mounts no content at launch until unlocked, then opens the link', async () => {
+  it('shows no content at launch until unlocked, then opens the link', async () => {
     const { security } = await launchApp({ result: 'cancelled', url: '/about' });
-    expect(screen.queryByText('About', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByText('About', { includeHiddenElements: true })).not.toBeVisible();
     security.requestUnlock.mockResolvedValue('succeeded');
 
+    await pressButton('Unlock with Face ID');
+
+    expect(screen.getByText('About')).toBeVisible();
+  });
+
+  it('holds a link that arrives during a locked launch until unlocked', async () => {
+    const addListener = jest.spyOn(Linking, 'addEventListener');
+    const { security } = await launchApp({ result: 'cancelled' });
+
+    await act(async () => addListener.mock.lastCall![1]({ url: 'duly://about' }));
+    expect(screen.getByText('About', { includeHiddenElements: true })).not.toBeVisible();
+    security.requestUnlock.mockResolvedValue('succeeded');
     await pressButton('Unlock with Face ID');
 
     expect(screen.getByText('About')).toBeVisible();

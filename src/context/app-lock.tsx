@@ -13,8 +13,7 @@ import { useRequiredContext } from '@/hooks/use-required-context';
 
 const LOCK_KEY = 'app-lock';
 
-/** In `locked_at_launch` the app is not mounted yet; in `locked` it is mounted and covered. */
-type LockStatus = 'loading' | 'off' | 'locked_at_launch' | 'locked' | 'unlocked';
+type LockStatus = 'loading' | 'off' | 'locked' | 'unlocked';
 
 interface AppLock {
   isEnabled: boolean;
@@ -24,6 +23,7 @@ interface AppLock {
 
 const AppLockContext = createContext<AppLock | null>(null);
 
+/** Covers `children` while locked. They stay mounted, so they keep their state and follow links. */
 export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
   const { security } = useDeviceServices();
   const { user } = useAuth();
@@ -33,14 +33,14 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
     if (status === 'unlocked') setStatus('locked');
   });
   const isEnabled = status !== 'loading' && status !== 'off';
-  const isLocked = status === 'locked_at_launch' || status === 'locked';
+  const isLocked = status === 'locked';
   const isAccountOutdated = isEnabled && user?.biometric_lock === false;
 
   useEffect(() => {
     security.secureStore.getItem(LOCK_KEY).then(
-      (value) => setStatus(value === 'on' ? 'locked_at_launch' : 'off'),
+      (value) => setStatus(value === 'on' ? 'locked' : 'off'),
       // An unreadable setting may be on.
-      () => setStatus('locked_at_launch'),
+      () => setStatus('locked'),
     );
   }, [security]);
 
@@ -69,7 +69,7 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
           collapsable={false}
           style={[styles.app, isCovered && styles.covered]}
         >
-          {status !== 'locked_at_launch' && children}
+          {children}
         </View>
       </IsLockedContext>
       {isCovered && (

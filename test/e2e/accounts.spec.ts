@@ -78,16 +78,20 @@ test("signing out revokes the token and removes the user's data from the device"
 test('deleting the account signs out every device', async ({ page, openDevice }) => {
   const { user } = await signIn(page);
   const secondDevice = await openDevice();
-  await signIn(secondDevice, user.email);
+  await secondDevice.goto('/settings');
+  await secondDevice.getByRole('button', { name: 'Sign in' }).click();
+  await completeSignIn(secondDevice, user.email);
+  await expect(secondDevice.getByText('Watchlist synced')).toBeVisible();
   await page.goto('/settings');
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await expect(page.getByText('Removed for good')).toBeVisible();
   await page.getByRole('button', { name: 'Delete my account' }).click();
 
-  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-  await secondDevice.goto('/settings');
-  await expect(secondDevice.getByText("You've been signed out.")).toBeVisible();
+  await Promise.all([
+    expect(page.getByText('Your account has been deleted.')).toBeVisible(),
+    expect(secondDevice.getByText("You've been signed out.")).toBeVisible(),
+  ]);
 });
 
 test('locks after 6 minutes but not 4, and offers the passcode when biometrics fail', async ({

@@ -16,5 +16,5 @@ class BearerTokenAuthentication(TokenAuthentication):
         return credentials
 
 
-class BearerTokenScheme(KnoxTokenScheme):  # type: ignore[no-untyped-call]
+class BearerTokenScheme(KnoxTokenScheme):
     target_class = "duly.accounts.authentication.BearerTokenAuthentication"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRequestCode, useVerifyCode } from '@/api/account';
 import { toApiError } from '@/api/errors';
 import { CodeInput } from '@/components/account/code-input';
-import { StepHeading } from '@/components/account/step-heading';
+import { SignInLayout } from '@/components/account/sign-in-layout';
 import { useCountdown } from '@/components/account/use-countdown';
 import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
@@ -54,11 +54,16 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   }
 
   return (
-    <>
-      <StepHeading emblem={<IconEmblem icon="mail-unread" />} title="Check your email">
-        We sent a {resend.isSuccess ? 'new' : `${CODE_LENGTH}-digit`} code to{'\n'}
-        <AppText variant="bodyStrong">{email}</AppText>
-      </StepHeading>
+    <SignInLayout
+      emblem={<IconEmblem icon="mail-unread" />}
+      title="Check your email"
+      description={
+        <>
+          We sent a {resend.isSuccess ? 'new' : `${CODE_LENGTH}-digit`} code to{'\n'}
+          <AppText variant="bodyStrong">{email}</AppText>
+        </>
+      }
+    >
       <CodeInput code={code} isInvalid={isCodeRefused} onChange={handleCodeChange} />
       <View style={styles.error}>
         <FieldError message={(resend.error ?? verificationError)?.message} />
@@ -71,7 +76,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       />
       <View style={styles.links}>
         {remainingSeconds > 0 ? (
-          <AppText variant="detail" color="textSecondary" isTabular>
+          <AppText variant="detail" color="textSecondary" isCentered isTabular>
             Send a new code in 0:{String(remainingSeconds).padStart(2, '0')}
           </AppText>
         ) : (
@@ -79,7 +84,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
         )}
         <TextButton label="Change email" onPress={onChangeEmail} />
       </View>
-    </>
+    </SignInLayout>
   );
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useRequestCode } from '@/api/account';
-import { StepHeading } from '@/components/account/step-heading';
+import { SignInLayout } from '@/components/account/sign-in-layout';
 import { ActionButton } from '@/components/ui/action-button';
 import { Banner } from '@/components/ui/banner';
 import { FormField } from '@/components/ui/form-field';
@@ -33,11 +33,19 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
   }
 
   return (
-    <>
-      <StepHeading emblem={<Logo size={72} />} title="Sign in to Duly">
-        Follow companies, get alerts and form your own. New here? The same steps create your
-        account.
-      </StepHeading>
+    <SignInLayout
+      emblem={<Logo size={72} />}
+      title="Sign in to Duly"
+      description="Follow companies, get alerts and form your own. New here? The same steps create your account."
+      footer={
+        <ActionButton
+          label="Send code"
+          disabled={isBlank}
+          isLoading={request.isPending}
+          onPress={sendCode}
+        />
+      }
+    >
       <FormField
         label="Email address"
         hint={`We'll email you a ${CODE_LENGTH}-digit code. No password needed.`}
@@ -62,16 +70,10 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
           message={error.message}
         />
       )}
-      <ActionButton
-        label="Send code"
-        disabled={isBlank}
-        isLoading={request.isPending}
-        onPress={sendCode}
-      />
       {error?.code === 'too_many_codes' && (
         <TextButton label="I already have a code" onPress={() => onCodeSent(email.trim())} />
       )}
       <TextButton label="How we use your data" onPress={() => router.push('/privacy')} />
-    </>
+    </SignInLayout>
   );
 }

@@ -19,7 +19,12 @@ interface LockScreenProps {
 export function LockScreen({ onUnlock, onTurnOff }: LockScreenProps): ReactElement {
   const method = useUnlockMethod();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  // The keyboard of a covered field would hide the buttons and take input.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
 
   if (method === undefined) return <LockLayout title={TITLE} />;
   if (method !== 'none') return <UnlockPrompt method={method} onUnlock={onUnlock} />;

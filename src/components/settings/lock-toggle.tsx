@@ -38,7 +38,7 @@ export function LockToggle(): ReactElement {
       title={canIdentifyOwner ? `Lock with ${UNLOCK_METHODS[method].name}` : 'App lock'}
       detail={
         canIdentifyOwner
-          ? `On launch and after ${LOCK_TIMEOUT_MINUTES} minutes away`
+          ? `After ${LOCK_TIMEOUT_MINUTES} minutes away`
           : "Set a passcode in your device's settings to use the lock"
       }
       leading={<IconTile icon={UNLOCK_METHODS[method].icon} />}

@@ -59,7 +59,7 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'phone-portrait',
           title: 'Kept when you sign out',
-          text: 'Your theme, the lock setting, recent searches and the public company records you opened, so they work offline.',
+          text: 'Your theme, the lock setting and recently viewed companies. Saved search results and company records, for use offline. A copy of the last PDF you shared.',
         },
         {
           icon: 'finger-print',

@@ -55,7 +55,9 @@ export async function getSession(email: string) {
 /** Signs the page's device in through the API. Call it before `page.goto`. */
 export async function signIn(page: Page, email = createEmail()) {
   const session = await getSession(email);
-  await page.goto('/favicon.ico');
+  // The preview answers every path with the app, so the storage is written from an empty page.
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
   await page.evaluate(
     (text) => localStorage.setItem('secure.session', text),
     JSON.stringify(session),
