@@ -15,6 +15,7 @@ import {
   setPaymentOutcome,
   takePhoto,
 } from './support/formation';
+import { setPushPermission } from './support/monitoring';
 import { goOffline } from './support/network';
 import { callApi, completeSignIn, signIn } from './support/session';
 
@@ -49,6 +50,7 @@ test('a taken name shows the company that holds it', async ({ page }) => {
 test('a sole founder completes a Standard order, which goes to identity review', async ({
   page,
 }) => {
+  await setPushPermission(page, 'granted');
   const { token } = await signIn(page);
   await page.goto('/formation');
   await getButton(page, 'Choose Standard').click();
@@ -92,6 +94,11 @@ test('a sole founder completes a Standard order, which goes to identity review',
   await getButton(await checkout, 'Approve').click();
 
   await expectOrderStatusScreen(page);
+  const timeline = page.getByRole('list', { name: 'Timeline' });
+  await expect(timeline.getByRole('listitem', { name: /^Done: Paid/ })).toBeVisible();
+  await expect(
+    timeline.getByRole('listitem', { name: /^In progress: Identity review/ }),
+  ).toBeVisible();
   const id = page.url().split('/').at(-1)!;
   expect(await readOrder({ id, token })).toMatchObject({
     state: 'identity_review',
@@ -217,6 +224,34 @@ test('a photo comes from the library when the camera is denied', async ({ page }
   await expect(getButton(page, 'Replace Photo ID for Sam Okafor')).toBeVisible();
 });
 
+test('a personal code is refused with its cause, then saved as typed', async ({ page }) => {
+  const draft = await createDraft(page, { people: [buildDirector('Sam', 'Okafor', '1')] });
+  await page.goto(`${draft.url}?step=identity`);
+  await getButton(page, /^Personal code/).click();
+
+  await getField(page, 'Code for Sam Okafor').fill('a1b-2h3d');
+  await getButton(page, 'Save code').click();
+  await expect(page.getByRole('alert')).toContainText('11');
+  await getField(page, 'Code for Sam Okafor').fill('a1b-2h3d 4e5f');
+  await getButton(page, 'Save code').click();
+
+  await expect(page.getByText('Saved and encrypted')).toBeVisible();
+});
+
+test('a removed person leaves the application', async ({ page }) => {
+  const people = [buildDirector('Sam', 'Okafor', '50'), buildDirector('Jo', 'Lindqvist', '50')];
+  const draft = await createDraft(page, { office: OFFICE, people });
+  await page.goto(`${draft.url}?step=directors`);
+  await getButton(page, /^Jo Lindqvist/).click();
+  await getField(page, 'Last name').fill('Lind');
+
+  await getButton(page, 'Remove person').click();
+  await getButton(page, 'Remove').click();
+
+  await expectHeading(page, 'Who runs it?');
+  expect((await readOrder(draft)).people).toMatchObject([{ forenames: 'Sam', share_percent: 100 }]);
+});
+
 test('an order with changes requested is edited and resubmitted', async ({ page }) => {
   const order = await createCompleteOrder(page, 'changes_requested');
   await page.goto(order.url);
@@ -237,9 +272,8 @@ test('an order with changes requested is edited and resubmitted', async ({ page 
 test('a deleted draft leaves the list of applications', async ({ page }) => {
   await createDraft(page, { proposed_name: NAME });
   await page.goto('/formation');
-  await getButton(page, /Hartwell Pottery Ltd/).click();
 
-  await getButton(page, 'Delete draft').click();
+  await getButton(page, `Delete the draft of ${NAME}`).click();
   await getButton(page, 'Delete').click();
 
   await expect(getButton(page, 'Choose Standard')).toBeVisible();

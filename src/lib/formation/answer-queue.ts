@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { toApiError, type ApiError } from '@/api/errors';
-import type { Answers } from '@/lib/formation/answers';
+import { mergeAnswers, type Answers } from '@/lib/formation/answers';
 import { STEPS, type Step } from '@/lib/formation/steps';
 import type { KeyValueStore } from '@/lib/services/security';
 
@@ -28,6 +28,10 @@ const storedEntriesSchema = z.array(
   }),
 );
 
+export function getAnswerStorageKey(orderId: string): string {
+  return `order-answers.${orderId}`;
+}
+
 function isSameForm(first: FormLocation, second: FormLocation): boolean {
   return (
     first.personId === second.personId &&
@@ -40,6 +44,22 @@ export function findPendingAnswers(
   location: FormLocation,
 ): PendingAnswers | undefined {
   return entries.find((entry) => isSameForm(entry, location));
+}
+
+/** Returns a form's starting values. Another form may hold newer answers about the same people. */
+export function restoreAnswers(
+  saved: Answers,
+  entries: PendingAnswers[],
+  location: FormLocation,
+): Answers {
+  return entries.reduce(
+    (merged, entry) =>
+      mergeAnswers(
+        merged,
+        isSameForm(entry, location) ? entry.answers : { people: entry.answers.people },
+      ),
+    saved,
+  );
 }
 
 /** Keeps each form's answers in `storage` from the moment they are typed until they are saved. */
@@ -70,7 +90,8 @@ export class AnswerQueue {
   /** Replaces the form's pending answers, and saves them once typing pauses. */
   stage(location: FormLocation, answers: Answers): void {
     const otherEntries = this.entries.filter((entry) => !isSameForm(entry, location));
-    this.store([...otherEntries, { ...location, answers }]);
+    const error = findPendingAnswers(this.entries, location)?.error;
+    this.store([...otherEntries, { ...location, answers, error }]);
     clearTimeout(this.timer);
     this.timer = setTimeout(() => void this.flush(), AUTOSAVE_DELAY_MS);
   }
@@ -94,10 +115,6 @@ export class AnswerQueue {
         answers: { ...answers, people: answers.people?.filter(({ id }) => id !== personId) },
       })),
     );
-  }
-
-  clear(): void {
-    this.store([]);
   }
 
   private async saveEntry(entry: PendingAnswers): Promise<void> {

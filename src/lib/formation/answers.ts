@@ -69,13 +69,13 @@ export function buildNewPersonAnswers(order: Order, id: string, step: Step): Per
   };
 }
 
-/** Lays `pending` over `saved`. People are matched by ID, since the list may have changed. */
-export function mergeAnswers(saved: Answers, pending: Answers = {}): Answers {
-  const people = saved.people?.map((person) => ({
-    ...person,
-    ...pending.people?.find(({ id }) => id === person.id),
-  }));
-  return { ...saved, ...pending, ...(people && { people }) };
+/** Lays `pending` over `saved`. People are matched by ID, and keep only the fields of `saved`. */
+export function mergeAnswers(saved: Answers, pending: Answers): Answers {
+  const people = saved.people?.map((person) => {
+    const changes = Object.entries(pending.people?.find(({ id }) => id === person.id) ?? {});
+    return { ...person, ...Object.fromEntries(changes.filter(([field]) => field in person)) };
+  });
+  return { ...saved, ...pending, people };
 }
 
 /** Returns a message for each form field that has a problem, by its name in `answers`. */

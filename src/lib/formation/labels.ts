@@ -9,8 +9,8 @@ export const ORDER_STATE_BADGES: Record<Order['state'], { label: string; tone: T
   draft: { label: 'Draft', tone: 'neutral' },
   paid: { label: 'Paid', tone: 'accent' },
   identity_review: { label: 'In review', tone: 'accent' },
-  changes_requested: { label: 'Changes needed', tone: 'warning' },
-  awaiting_register: { label: 'With the register', tone: 'accent' },
+  changes_requested: { label: 'Needs changes', tone: 'warning' },
+  awaiting_register: { label: 'Filed', tone: 'accent' },
   incorporated: { label: 'Incorporated', tone: 'success' },
   rejected: { label: 'Rejected', tone: 'error' },
   cancelled: { label: 'Cancelled', tone: 'neutral' },
@@ -30,7 +30,8 @@ export const ROLE_NAMES: Record<OrderPerson['roles'][number], string> = {
 };
 
 export function formatAddress({ line_1, line_2, town, postcode, country }: OrderAddress): string {
-  return [line_1, line_2, town, postcode, country !== UNITED_KINGDOM && country]
+  const unbrokenPostcode = postcode.replace(' ', '\u00a0');
+  return [line_1, line_2, town, unbrokenPostcode, country !== UNITED_KINGDOM && country]
     .filter(Boolean)
     .join(', ');
 }

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { SPACING, type Tone } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { getPersonName } from '@/lib/formation/labels';
 
 function getBadge(person: OrderPerson): { label: string; tone: Tone } {
@@ -24,6 +25,7 @@ function getBadge(person: OrderPerson): { label: string; tone: Tone } {
 
 export function DirectorIdentityCard({ person }: { person: OrderPerson }): ReactElement {
   const { order } = useWizard();
+  const isCompact = useIsCompact();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
   return (
     <>
@@ -38,9 +40,9 @@ export function DirectorIdentityCard({ person }: { person: OrderPerson }): React
           {person.id_status === 'failed' && (
             <Banner tone="error" message={person.id_failure_reason} />
           )}
-          <View style={styles.slots}>
-            <PhotoSlot person={person} kind="id_document" />
-            <PhotoSlot person={person} kind="selfie" />
+          <View style={[styles.slots, !isCompact && styles.row]}>
+            <PhotoSlot person={person} kind="id_document" style={!isCompact && styles.column} />
+            <PhotoSlot person={person} kind="selfie" style={!isCompact && styles.column} />
           </View>
         </View>
         <ListItem
@@ -79,5 +81,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   name: { flexShrink: 1 },
-  slots: { flexDirection: 'row', gap: SPACING.sm },
+  slots: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function PersonalCodeSheet({
     <BottomSheet
       isVisible={isVisible}
       title="Personal code"
-      description="Companies House gives each director an 11-character code when they verify their identity, which is free. We need it before we file, store it encrypted and never publish it."
+      description="Companies House gives each director a code of 11 characters when they verify their identity, which is free. We need it before we file, store it encrypted and never publish it."
       onClose={onClose}
       footer={
         <ActionButton

@@ -12,8 +12,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ScreenLayout } from '@/components/ui/screen-layout';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useDeviceServices } from '@/context/device-services';
+import { useColors } from '@/hooks/use-colors';
 import { useContentPadding } from '@/hooks/use-content-padding';
 import { prepareImageUpload } from '@/lib/images';
 import type { LocalFile, LocalImage } from '@/lib/services/media';
@@ -36,6 +37,7 @@ export function PhotoCapture({
   onClose,
 }: PhotoCaptureProps): ReactElement {
   const { media } = useDeviceServices();
+  const colors = useColors();
   const contentPadding = useContentPadding();
   const { permission, requestPermission } = useCameraPermission();
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
@@ -99,10 +101,10 @@ export function PhotoCapture({
             <>
               <Image
                 source={file.uri}
-                alt={`${title} preview`}
+                accessibilityLabel={`${title} preview`}
                 contentFit="contain"
                 cachePolicy="none"
-                style={styles.preview}
+                style={[styles.preview, { backgroundColor: colors.inset }]}
               />
               <AppText variant="heading" isCentered>
                 {previewQuestion}
@@ -127,5 +129,5 @@ export function PhotoCapture({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg },
-  preview: { flex: 1, minHeight: 240 },
+  preview: { flex: 1, minHeight: 240, borderRadius: RADII.header },
 });

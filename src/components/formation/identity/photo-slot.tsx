@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { OrderPerson } from '@/api/generated';
 import { useUploadPhoto } from '@/api/orders';
@@ -13,10 +13,9 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { TextButton } from '@/components/ui/text-button';
 import { RADII, SPACING, type ColorName } from '@/constants/theme';
-import { useDeviceServices } from '@/context/device-services';
 import { createThemedStyles } from '@/hooks/use-colors';
+import { useTemporaryFile } from '@/hooks/use-temporary-file';
 import { getPersonName } from '@/lib/formation/labels';
-import type { LocalFile } from '@/lib/services/media';
 
 interface Caption {
   icon: IconName;
@@ -24,22 +23,14 @@ interface Caption {
   color: ColorName;
 }
 
-/** Holds one local file, and deletes it when it is replaced or the component unmounts. */
-function useTemporaryFile(): [LocalFile | null, (file: LocalFile | null) => void] {
-  const { media } = useDeviceServices();
-  const [file, setFile] = useState<LocalFile | null>(null);
-  useEffect(() => (file ? () => media.deleteFile(file.uri) : undefined), [file, media]);
-  return [file, setFile];
+interface PhotoSlotProps {
+  person: OrderPerson;
+  kind: PhotoKind;
+  style: StyleProp<ViewStyle>;
 }
 
 /** One of a director's photos: it opens the camera, uploads the result and offers a retry. */
-export function PhotoSlot({
-  person,
-  kind,
-}: {
-  person: OrderPerson;
-  kind: PhotoKind;
-}): ReactElement {
+export function PhotoSlot({ person, kind, style }: PhotoSlotProps): ReactElement {
   const styles = useStyles();
   const upload = useUploadPhoto(useWizard().order.id);
   const [file, setFile] = useTemporaryFile();
@@ -85,7 +76,7 @@ export function PhotoSlot({
   const caption = getCaption();
   const actionName = savedUrl && !file ? `Replace ${title}` : caption.text;
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, style]}>
       <SpringPressable
         aria-label={`${actionName} for ${getPersonName(person)}`}
         disabled={upload.isPending}
@@ -97,7 +88,7 @@ export function PhotoSlot({
             {/* The signature in a link changes with every response; the path names the photo. */}
             <Image
               source={{ uri: imageUrl, cacheKey: imageUrl.split('?')[0] }}
-              alt=""
+              accessibilityLabel={title}
               cachePolicy="memory"
               style={StyleSheet.absoluteFill}
             />
@@ -137,7 +128,7 @@ export function PhotoSlot({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  slot: { flex: 1, gap: SPACING.xs },
+  slot: { gap: SPACING.xs },
   tile: {
     minHeight: 132,
     borderRadius: RADII.control,

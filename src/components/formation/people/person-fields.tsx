@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 
 import type { OrderPerson, PersonChangeRequest } from '@/api/generated';
 import { AnswerField } from '@/components/formation/fields/answer-field';
-import { BirthDateField } from '@/components/formation/fields/birth-date-field';
 import { FieldGroup } from '@/components/formation/fields/field-group';
+import { VisibilityTag } from '@/components/formation/fields/visibility-tag';
 import type { AnswerForm } from '@/components/formation/wizard/use-answer-form';
 import { ChoiceItem } from '@/components/ui/choice-item';
+import { DateField } from '@/components/ui/date-field';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { TextButton } from '@/components/ui/text-button';
 import { toggleValue } from '@/lib/formation/answers';
 import { ROLE_NAMES } from '@/lib/formation/labels';
 
 const COMMON_NATIONALITY = 'British';
+const TYPICAL_FOUNDER_AGE = 35;
 const ROLES = [
   { role: 'director', detail: 'Runs the company' },
   { role: 'shareholder', detail: 'Owns part or all of it' },
@@ -63,7 +65,10 @@ export function NameFields({ form, person }: PersonFieldsProps): ReactElement {
 export function PersonalFields({ form, person }: PersonFieldsProps): ReactElement {
   return (
     <FieldGroup title="Personal details">
-      <BirthDateField
+      <DateField
+        label="Date of birth"
+        labelAccessory={<VisibilityTag visibility="partial" />}
+        initialYearsAgo={TYPICAL_FOUNDER_AGE}
         value={person.dob}
         error={form.errors['people.0.dob']}
         onChange={(date) => form.setValue('people.0.dob', date)}

@@ -4,30 +4,28 @@ import type { OrderPerson } from '@/api/generated';
 import { useWizard } from '@/components/formation/wizard/wizard-context';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { KeyValueItem } from '@/components/ui/key-value-item';
+import { ListItem } from '@/components/ui/list-item';
 import { Section } from '@/components/ui/section';
-import { formatDate, formatNumber, formatPence } from '@/lib/format';
+import { joinDetails } from '@/lib/format';
 import type { FormLocation } from '@/lib/formation/answer-queue';
+import { getPersonName } from '@/lib/formation/labels';
 import {
-  describeRoles,
-  formatAddress,
-  getPersonName,
-  JURISDICTION_NAMES,
-} from '@/lib/formation/labels';
-
-/** A label and its value. An empty value is left out. */
-type Entry = [label: string, value: string | false | null];
+  buildEntries,
+  listActivityEntries,
+  listOfficeEntries,
+  listPersonEntries,
+  listShareEntries,
+  type SummaryEntry,
+} from '@/lib/orders/summary';
 
 interface SummarySectionProps {
   title: string;
   location: FormLocation;
-  entries: Entry[];
+  entries: SummaryEntry[];
 }
 
 function SummarySection({ title, location, entries }: SummarySectionProps): ReactElement {
   const { openFromReview } = useWizard();
-  const rows = entries.flatMap(([label, value]) =>
-    value ? <KeyValueItem key={label} label={label} value={value} /> : [],
-  );
   return (
     <Section
       title={title}
@@ -38,62 +36,49 @@ function SummarySection({ title, location, entries }: SummarySectionProps): Reac
       }}
     >
       <GroupedList hasInsetDividers={false}>
-        {rows.length > 0 ? rows : <KeyValueItem label="Not answered yet" value="" />}
+        {entries.map((entry, index) => (
+          <KeyValueItem key={index} {...entry} />
+        ))}
+        {entries.length === 0 && <ListItem title="Not answered yet" titleColor="textSecondary" />}
       </GroupedList>
     </Section>
   );
 }
 
-function listPersonEntries(person: OrderPerson): Entry[] {
-  const hasPersonalDetails = person.roles.includes('director') || person.roles.includes('psc');
-  const personalEntries: Entry[] = [
-    ['Born', person.dob && formatDate(person.dob)],
-    ['Nationality', person.nationality],
-    ['Lives in', person.country_of_residence],
-    ['Home', formatAddress(person.home_address)],
+function buildIdentityEntry(director: OrderPerson): SummaryEntry {
+  const items = [
+    director.has_id_document && 'Photo ID',
+    director.has_selfie && 'Selfie',
+    director.has_personal_code && 'Personal code',
   ];
-  return [
-    ['Roles', describeRoles(person)],
-    ['Former names', person.former_names],
-    ...(hasPersonalDetails ? personalEntries : []),
-    ['Service address', formatAddress(person.resolved_service_address)],
-    [
-      'Shares',
-      person.shares_held > 0 && `${formatNumber(person.shares_held)} (${person.share_percent}%)`,
-    ],
-    ['Control', person.control_descriptions.join('\n')],
-  ];
+  return { label: getPersonName(director), value: joinDetails(items) || 'Nothing added' };
 }
 
 export function ApplicationSummary(): ReactElement {
   const { order } = useWizard();
-  const { shares, nominal_pence, total_text } = order.share_capital;
+  const directors = order.people.filter(({ roles }) => roles.includes('director'));
   return (
     <>
       <SummarySection
         title="Company"
         location={{ step: 'name' }}
-        entries={[
-          ['Name', order.proposed_name],
-          ['Type', 'Private, limited by shares'],
-          ['Articles', 'Model articles'],
-        ]}
+        entries={buildEntries({
+          Name: order.proposed_name,
+          Type: 'Private, limited by shares',
+          Articles: 'Model articles',
+        })}
       />
       <SummarySection
         title="Registered office"
         location={{ step: 'office' }}
-        entries={[
-          ['Address', formatAddress(order.office)],
-          ['Registered in', order.jurisdiction && JURISDICTION_NAMES[order.jurisdiction]],
-          ['Email', order.registered_email],
-        ]}
+        entries={listOfficeEntries(order)}
       />
       {order.people.map((person) => (
         <SummarySection
           key={person.id}
           title={getPersonName(person)}
           location={{
-            step: person.roles.includes('director') ? 'directors' : 'shareholders',
+            step: directors.includes(person) ? 'directors' : 'shareholders',
             personId: person.id,
           }}
           entries={listPersonEntries(person)}
@@ -102,18 +87,17 @@ export function ApplicationSummary(): ReactElement {
       <SummarySection
         title="Shares"
         location={{ step: 'shareholders' }}
-        entries={[
-          [
-            'Ordinary shares',
-            nominal_pence !== null && `${formatNumber(shares)} × ${formatPence(nominal_pence)}`,
-          ],
-          ['Share capital', total_text],
-        ]}
+        entries={listShareEntries(order)}
       />
       <SummarySection
         title="Activities"
         location={{ step: 'sic' }}
-        entries={order.sic_codes.map(({ code, title }) => [code, title])}
+        entries={listActivityEntries(order)}
+      />
+      <SummarySection
+        title="Identity"
+        location={{ step: 'identity' }}
+        entries={directors.map(buildIdentityEntry)}
       />
     </>
   );

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { OrderSummary } from '@/api/generated';
 import { useOrders } from '@/api/orders';
+import { DeleteDraftButton } from '@/components/formation/start/delete-draft-button';
 import { Banner } from '@/components/ui/banner';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -21,24 +23,31 @@ const COLLAPSED_ROW_COUNT = 3;
 
 function ApplicationRow({ order }: { order: OrderSummary }): ReactElement {
   const badge = ORDER_STATE_BADGES[order.state];
+  const name = order.proposed_name || 'Unnamed company';
   const isDraft = order.state === 'draft';
   const stepNumber = STEPS.indexOf(order.first_incomplete_step ?? 'payment') + 1;
   const progress = isDraft
     ? `Step ${stepNumber} of ${STEPS.length}`
     : (order.company_number ?? formatDay(order.state_changed_at));
   return (
-    <ListItem
-      title={order.proposed_name || 'Unnamed company'}
-      detail={joinDetails([PACKAGE_NAMES[order.package], progress])}
-      leading={<IconTile icon={isDraft ? 'create' : 'business'} tone={badge.tone} />}
-      badge={<StatusBadge {...badge} />}
-      onPress={() =>
-        router.push({
-          pathname: isDraft ? '/orders/[id]/wizard' : '/orders/[id]',
-          params: { id: order.id },
-        })
-      }
-    />
+    <View style={styles.row}>
+      <View style={styles.item}>
+        <ListItem
+          title={name}
+          detail={joinDetails([isDraft ? badge.label : PACKAGE_NAMES[order.package], progress])}
+          leading={<IconTile icon={isDraft ? 'create' : 'business'} tone={badge.tone} />}
+          badge={!isDraft && <StatusBadge {...badge} />}
+          trailing={null}
+          onPress={() =>
+            router.push({
+              pathname: isDraft ? '/orders/[id]/wizard' : '/orders/[id]',
+              params: { id: order.id },
+            })
+          }
+        />
+      </View>
+      {isDraft && <DeleteDraftButton orderId={order.id} name={name} />}
+    </View>
   );
 }
 
@@ -82,3 +91,8 @@ export function ApplicationList(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  item: { flex: 1 },
+});

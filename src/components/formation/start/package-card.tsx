@@ -49,7 +49,7 @@ export function PackageCard({ offer, isLoading, onChoose }: PackageCardProps): R
         </View>
         <AppText variant="detail" color={detail} isTabular>
           {formatPence(fee_pence)} register fee + {formatPence(service_pence)} service +{' '}
-          {formatPence(vat_pence)} VAT
+          {formatPence(vat_pence)}&nbsp;VAT
         </AppText>
       </View>
       <View style={styles.features}>

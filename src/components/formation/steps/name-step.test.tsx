@@ -16,6 +16,21 @@ it('disables Next when the name has no legal ending', async () => {
   expect(getButton('Next')).toBeDisabled();
 });
 
+it('shows the company that holds a taken name', async () => {
+  const status = { key: 'active', label: 'Active', tone: 'success' } as const;
+  const conflict = {
+    number: '08412207',
+    name: 'ACME LTD',
+    status,
+    incorporated_on: null,
+    town: 'Leeds',
+  };
+  await openNameStep({ status: 'taken', error: 'The name is taken.', conflict });
+
+  expect(screen.getByText('08412207 · Leeds')).toBeOnTheScreen();
+  expect(getButton('Next')).toBeDisabled();
+});
+
 it('allows Next without calling the name available when the register does not answer', async () => {
   await openNameStep({ status: 'not_checked' });
 

@@ -40,7 +40,7 @@ function NameFindings({
         <GroupedList>
           <CompanyItem
             {...check.conflict}
-            detail={joinDetails([check.conflict.number, check.conflict.town])}
+            details={[joinDetails([check.conflict.number, check.conflict.town])]}
           />
         </GroupedList>
       )}

@@ -17,7 +17,7 @@ import { PACKAGE_NAMES } from '@/lib/formation/labels';
 import { hasOpenPayment } from '@/lib/formation/steps';
 
 const OPEN_PAYMENT_LABELS: Partial<Record<Payment['status'], string>> = {
-  pending: 'Check payment',
+  pending: 'Retry payment',
   action_required: 'Continue to checkout',
 };
 

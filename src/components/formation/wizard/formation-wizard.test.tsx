@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { ErrorReply, NO_CONNECTION } from '@test/fake-api';
 import {
@@ -49,6 +50,15 @@ it('keeps unsaved typing after going back', async () => {
   await pressButton('Next');
 
   expect(screen.getByLabelText('Value of each share')).toHaveDisplayValue('2.50');
+});
+
+it("shows unsaved shares in the shareholder's own form", async () => {
+  await renderWizard('step=shareholders', OFFLINE);
+  fireEvent.changeText(screen.getByLabelText('Shares held by Sam Okafor'), '70');
+
+  await pressButton(/Sam Okafor/);
+
+  expect(screen.getByLabelText('Number of shares')).toHaveDisplayValue('70');
 });
 
 it('keeps unsaved typing after a restart', async () => {
@@ -122,3 +132,14 @@ it('opens the step of a failed check and returns to the review', async () => {
 
   expect(screen.getByText('Check everything')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it("returns to the previous step on the system's back button", async () => {
+    await renderWizard('step=shareholders');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTime(100);
+
+    expect(screen.getByText('Who runs it?')).toBeOnTheScreen();
+  });
+}

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DeleteDraftButton } from '@/components/formation/wizard/delete-draft-button';
 import { HelpButton } from '@/components/formation/wizard/help-button';
 import { SaveFailureBanner } from '@/components/formation/wizard/save-failure-banner';
 import { StepProgress } from '@/components/formation/wizard/step-progress';
@@ -39,12 +38,7 @@ export function StepScreen({ mainAction, notice, children }: StepScreenProps): R
         title={agentRequest ? 'Edit application' : 'Form a company'}
         dismissKind="close"
         onDismiss={() => goBack('/formation')}
-        trailing={
-          <>
-            {order.allowed_actions.includes('delete') && <DeleteDraftButton />}
-            <HelpButton />
-          </>
-        }
+        trailing={<HelpButton />}
       />
       <StepProgress />
     </>

@@ -5,8 +5,8 @@ import { useForm, useWatch, type FieldPath, type UseFormReturn } from 'react-hoo
 import type { Order } from '@/api/generated';
 import { getOrderKey } from '@/api/orders';
 import { useWizard } from '@/components/formation/wizard/wizard-context';
-import { findPendingAnswers } from '@/lib/formation/answer-queue';
-import { mapProblemsToFields, mergeAnswers, type Answers } from '@/lib/formation/answers';
+import { findPendingAnswers, restoreAnswers } from '@/lib/formation/answer-queue';
+import { mapProblemsToFields, type Answers } from '@/lib/formation/answers';
 import { listProblems, type Step } from '@/lib/formation/steps';
 import { playHaptic } from '@/lib/haptics';
 
@@ -35,7 +35,7 @@ export function useAnswerForm({ savedAnswers, steps, personId }: AnswerFormOptio
   const queryClient = useQueryClient();
   const pending = findPendingAnswers(pendingAnswers, location);
   const { control, getValues, setFocus, setValue, subscribe } = useForm<Answers>({
-    defaultValues: mergeAnswers(savedAnswers, pending?.answers),
+    defaultValues: restoreAnswers(savedAnswers, pendingAnswers, location),
   });
   const values = useWatch({ control }) as Answers;
   const [areProblemsShown, setAreProblemsShown] = useState(isOpenedFromReview);

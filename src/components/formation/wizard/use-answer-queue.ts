@@ -3,7 +3,11 @@ import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useUpdateOrder } from '@/api/orders';
 import { useAuth } from '@/context/auth';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { AnswerQueue, type PendingAnswers } from '@/lib/formation/answer-queue';
+import {
+  AnswerQueue,
+  getAnswerStorageKey,
+  type PendingAnswers,
+} from '@/lib/formation/answer-queue';
 
 interface LoadedQueue {
   queue: AnswerQueue;
@@ -15,7 +19,7 @@ export function useAnswerQueue(orderId: string): LoadedQueue | null {
   const { accountStorage } = useAuth();
   const { mutateAsync: saveAnswers } = useUpdateOrder(orderId);
   const [queue] = useState(
-    () => new AnswerQueue(accountStorage, `order-answers.${orderId}`, saveAnswers),
+    () => new AnswerQueue(accountStorage, getAnswerStorageKey(orderId), saveAnswers),
   );
   const pendingAnswers = useSyncExternalStore(queue.subscribe, queue.getEntries);
   const [isLoaded, setIsLoaded] = useState(false);
