@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -103,8 +104,8 @@ def get_image_path(order: FormationOrder, message_id: UUID) -> str:
     return message.image_path
 
 
-def count_by_order(messages: QuerySet[ChatMessage]) -> dict[UUID, int]:
-    return dict(messages.values_list("order_id").annotate(Count("id")))
+def count_by_order(rows: QuerySet[Any]) -> dict[UUID, int]:
+    return dict(rows.values_list("order_id").annotate(Count("id")).order_by())
 
 
 def get_unread_counts(user: User) -> dict[UUID, int]:

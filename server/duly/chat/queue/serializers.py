@@ -16,7 +16,7 @@ class QueueEntrySerializer(serializers.Serializer[QueueEntry]):
     proposed_name = serializers.CharField(source="order.proposed_name", allow_blank=True)
     package = serializers.ChoiceField(Package.choices, source="order.package")
     state = serializers.ChoiceField(OrderState.choices, source="order.state")
-    waiting_since = serializers.DateTimeField()
+    waiting_since = serializers.DateTimeField(source="order.waiting_since")
     director_count = serializers.IntegerField()
     unread_count = serializers.IntegerField()
     is_resubmitted = serializers.BooleanField()
