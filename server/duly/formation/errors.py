@@ -1,3 +1,5 @@
+from collections.abc import Mapping
+
 from duly.core.errors import (
     ConflictError,
     InvalidInputError,
@@ -24,6 +26,15 @@ class StaleVersionError(ConflictError):
 
 class LimitReachedError(ConflictError):
     code = "limit_reached"
+
+
+class InvalidFieldsError(InvalidInputError):
+    def __init__(self, field_errors: Mapping[str, str]) -> None:
+        super().__init__(
+            f"invalid fields: {', '.join(field_errors)}",
+            message=" ".join(field_errors.values()),
+            field_errors=field_errors,
+        )
 
 
 class IncompleteApplicationError(InvalidInputError):

@@ -28,7 +28,7 @@ class FormationOrder(models.Model):
     )
     package = models.CharField(max_length=8, choices=Package)
     state = models.CharField(max_length=17, choices=OrderState, default=OrderState.DRAFT)
-    # Incremented by each transition, so that an agent's stale action is detected.
+    # Incremented by each transition or replaced personal code, to detect an agent's stale action.
     version = models.PositiveIntegerField(default=0)
 
     proposed_name = models.TextField(blank=True)

@@ -7,6 +7,7 @@ from celery import shared_task
 from django.utils import timezone
 
 from duly.formation.services.payment import process_refund, settle_attempt
+from duly.payments.attempts import claim_check
 from duly.payments.selectors import list_due_attempts, list_due_refunds
 
 # A slow gateway must not occupy the workers. What a run leaves is still due for the next.
@@ -23,7 +24,8 @@ def limit_run_time(items: Iterable[Item]) -> Iterator[Item]:
 @shared_task
 def settle_open_payments() -> None:
     for attempt in limit_run_time(list_due_attempts()):
-        settle_attempt(attempt)
+        if claim_check(attempt):
+            settle_attempt(attempt)
 
 
 @shared_task

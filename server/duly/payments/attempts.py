@@ -1,4 +1,4 @@
-"""Stores payment attempts and their results. Callers hold the order's row lock."""
+"""Stores payment attempts and their results."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -6,7 +6,7 @@ from uuid import UUID
 from django.utils import timezone
 
 from duly.payments.gateway import ChargeResult, ChargeStatus
-from duly.payments.models import PaymentAttempt, PaymentStatus
+from duly.payments.models import OPEN_STATUSES, PaymentAttempt, PaymentStatus
 from duly.payments.refunds import queue_refund
 
 OPEN_CHECK_INTERVAL = timedelta(seconds=30)
@@ -24,8 +24,14 @@ def create_attempt(*, order_id: UUID, client_key: UUID, amount_pence: int) -> Pa
     )
 
 
+def claim_check(attempt: PaymentAttempt) -> bool:
+    """Schedule the next check before this one starts, so one that raises delays no other."""
+    unchanged = PaymentAttempt.objects.filter(id=attempt.id, check_due_at=attempt.check_due_at)
+    return unchanged.update(check_due_at=timezone.now() + OPEN_CHECK_INTERVAL) == 1
+
+
 def record_result(*, attempt_id: UUID, result: ChargeResult | None) -> PaymentAttempt | None:
-    """Store `result`, and return the attempt if its status changed.
+    """Store `result` under the order's row lock, and return the attempt if its status changed.
 
     A closed attempt keeps its status; if it turns out to have been charged, it is refunded.
     """
@@ -33,7 +39,7 @@ def record_result(*, attempt_id: UUID, result: ChargeResult | None) -> PaymentAt
     previous_status = attempt.status
     if result is not None and result.status != ChargeStatus.NOT_FOUND:
         apply_result(attempt, result)
-    attempt.check_due_at = get_next_check_time(attempt)
+    attempt.check_due_at = get_next_check_time(attempt, result)
     attempt.save()
     return attempt if attempt.status != previous_status else None
 
@@ -49,10 +55,13 @@ def apply_result(attempt: PaymentAttempt, result: ChargeResult) -> None:
         queue_refund(attempt)
 
 
-def get_next_check_time(attempt: PaymentAttempt) -> datetime | None:
+def get_next_check_time(attempt: PaymentAttempt, result: ChargeResult | None) -> datetime | None:
     now = timezone.now()
     if attempt.is_open:
         return now + OPEN_CHECK_INTERVAL
-    if attempt.status == PaymentStatus.CANCELLED and now < attempt.created_at + LATE_CHARGE_WINDOW:
+    if attempt.status != PaymentStatus.CANCELLED:
+        return None
+    is_unsettled = result is None or result.status in OPEN_STATUSES
+    if is_unsettled or now < attempt.created_at + LATE_CHARGE_WINDOW:
         return now + LATE_CHARGE_CHECK_INTERVAL
     return None

@@ -48,8 +48,8 @@ def request_charge(attempt: PaymentAttempt, *, return_url: str) -> ChargeResult 
 
 
 def fetch_result(attempt: PaymentAttempt) -> ChargeResult | None:
-    """Return the gateway's result without charging. An expired open attempt is cancelled."""
-    if attempt.is_open and is_expired(attempt):
+    """Return the gateway's result without charging, first cancelling an abandoned charge."""
+    if attempt.status == PaymentStatus.CANCELLED or is_expired(attempt):
         return request_cancellation(attempt)
     return call_gateway(attempt, lambda gateway: gateway.get_status(idempotency_key=attempt.id))
 

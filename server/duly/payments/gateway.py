@@ -24,6 +24,8 @@ class ChargeStatus(StrEnum):
 
 @dataclass(frozen=True)
 class ChargeResult:
+    """`SUCCEEDED` has a `payment_id`, and `ACTION_REQUIRED` an `action_url`, from every method."""
+
     status: ChargeStatus
     payment_id: str = ""
     action_url: str = ""
@@ -36,7 +38,10 @@ class PaymentGateway(Protocol):
     def charge(
         self, *, idempotency_key: UUID, order_id: UUID, amount_pence: int, return_url: str
     ) -> ChargeResult:
-        """Start a charge. A hosted page at `action_url` ends by redirecting to `return_url`."""
+        """Start a charge. A hosted page at `action_url` ends by redirecting to `return_url`.
+
+        Calls that repeat `idempotency_key` within `PAYMENT_EXPIRY` make one charge.
+        """
 
     def get_status(self, *, idempotency_key: UUID) -> ChargeResult:
         """Return the charge's current result without charging."""

@@ -1,6 +1,7 @@
 from collections.abc import Iterator, Mapping
 from contextlib import suppress
 
+from duly.formation.application.characters import find_character_errors
 from duly.formation.choices import ServiceAddressSource
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.rules.postcodes import InvalidPostcodeError, is_po_box, normalize_postcode
@@ -9,9 +10,9 @@ Address = Mapping[str, str]
 
 ADDRESS_FIELDS = ("line_1", "line_2", "town", "postcode", "country")
 UNITED_KINGDOM = "United Kingdom"
-PO_BOX_MESSAGE = "Use a street address. The register doesn't accept a PO box."
 UK_COUNTRY_NAMES = {
     "united kingdom",
+    "united kingdom of great britain and northern ireland",
     "uk",
     "gb",
     "great britain",
@@ -21,11 +22,13 @@ UK_COUNTRY_NAMES = {
     "cymru",
     "scotland",
     "northern ireland",
+    "n ireland",
 }
 
 
 def is_in_uk(address: Address) -> bool:
-    country = address.get("country") or UNITED_KINGDOM
+    """Return whether the country is blank or names the UK last, as "England, U.K." does."""
+    country = (address.get("country") or UNITED_KINGDOM).split(",")[-1].strip()
     return country.replace(".", "").casefold().removeprefix("the ") in UK_COUNTRY_NAMES
 
 
@@ -45,13 +48,15 @@ def find_address_errors(address: Address) -> Iterator[tuple[str, str]]:
         yield "line_1", "Enter the building and street."
     if not address.get("town"):
         yield "town", "Enter the town or city."
-    if is_po_box(address.get("line_1", "")):
-        yield "line_1", PO_BOX_MESSAGE
+    for field in ("line_1", "line_2"):
+        if is_po_box(address.get(field, "")):
+            yield field, "Use a street address. The register doesn't accept a PO box."
     if is_in_uk(address):
         try:
             normalize_postcode(address.get("postcode", ""))
         except InvalidPostcodeError as error:
             yield "postcode", error.message
+    yield from find_character_errors(address)
 
 
 def resolve_service_address(order: FormationOrder, person: OrderPerson) -> Address:

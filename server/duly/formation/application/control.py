@@ -52,10 +52,16 @@ def get_control_band(*, shares_held: int, share_count: int) -> str | None:
 
 
 def derive_control_nature(person: OrderPerson, *, share_count: int) -> list[str]:
-    """Return the register's keys for the person's control. Each share carries one vote."""
+    """Return the register's keys for the person's control. Each share carries one vote.
+
+    Significant influence is recorded only for a person with no other direct control.
+    """
     band = get_control_band(shares_held=person.shares_held, share_count=share_count)
     from_shares = [f"ownership-of-shares-{band}", f"voting-rights-{band}"] if band else []
-    return [*from_shares, *person.declared_control]
+    keys = [*from_shares, *person.declared_control]
+    if band or DeclaredControl.APPOINTS_DIRECTORS in keys:
+        return [key for key in keys if key != DeclaredControl.SIGNIFICANT_INFLUENCE]
+    return keys
 
 
 def describe_control(person: OrderPerson) -> list[str]:

@@ -6,7 +6,8 @@ from datetime import date, timedelta
 from dateutil.relativedelta import relativedelta
 
 MINIMUM_DIRECTOR_AGE = 16
-MAXIMUM_AGE = 120
+# The register refuses a director who is older.
+MAXIMUM_AGE = 109
 DEADLINE_KEYS = ("corporation_tax", "confirmation_statement", "accounts")
 
 

@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 
-from duly.formation.application.addresses import Address, resolve_service_address
+from duly.formation.application.addresses import ADDRESS_FIELDS, Address, resolve_service_address
 from duly.formation.application.amounts import format_pence
 from duly.formation.application.control import describe_control, get_share_capital
+from duly.formation.application.personal_codes import get_personal_code
 from duly.formation.application.statements import list_statements
 from duly.formation.choices import PersonRole
-from duly.formation.encryption import decrypt_text
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.rules.postcodes import Jurisdiction
 
@@ -15,13 +15,6 @@ SHARE_RIGHTS = (
     "Each share carries one vote and an equal right to dividends and to capital, including on a "
     "winding up. The shares are not redeemable."
 )
-ADDRESS_LABELS = {
-    "line_1": "line 1",
-    "line_2": "line 2",
-    "town": "town",
-    "postcode": "postcode",
-    "country": "country",
-}
 
 
 @dataclass(frozen=True)
@@ -86,14 +79,13 @@ def describe_person(order: FormationOrder, person: OrderPerson) -> dict[str, str
         **describe_address("Service address", resolve_service_address(order, person)),
     }
     if person.is_director or person.is_psc:
-        encrypted_code = person.encrypted_personal_code
         values |= {
-            "Former names": person.former_names,
+            "Former names": person.former_names if person.is_director else "",
             "Date of birth": f"{person.dob:%d/%m/%Y}" if person.dob else "",
             "Nationality": person.nationality,
             "Country of residence": person.country_of_residence,
             **describe_address("Home address", person.home_address),
-            "Personal code": decrypt_text(encrypted_code) if encrypted_code else "",
+            "Personal code": get_personal_code(person),
             "Nature of control": "; ".join(describe_control(person)),
         }
     if person.is_shareholder:
@@ -111,4 +103,4 @@ def describe_statements(order: FormationOrder) -> dict[str, str]:
 
 
 def describe_address(name: str, address: Address) -> dict[str, str]:
-    return {f"{name} {label}": address.get(field, "") for field, label in ADDRESS_LABELS.items()}
+    return {f"{name} {field.replace('_', ' ')}": address.get(field, "") for field in ADDRESS_FIELDS}

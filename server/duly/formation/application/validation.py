@@ -5,16 +5,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.core.exceptions import ValidationError
-from django.core.validators import validate_email
+from django.core.validators import EmailValidator
 from django.utils import timezone
 
-from duly.formation.application.addresses import (
-    PO_BOX_MESSAGE,
-    Address,
-    find_address_errors,
-    is_in_uk,
-)
+from duly.formation.application.addresses import Address, find_address_errors, is_in_uk
 from duly.formation.application.amounts import MAX_SHARE_COUNT
+from duly.formation.application.characters import find_character_errors
 from duly.formation.application.control import get_share_capital
 from duly.formation.application.dates import MAXIMUM_AGE, MINIMUM_DIRECTOR_AGE, calculate_age
 from duly.formation.application.statements import list_statements
@@ -22,7 +18,7 @@ from duly.formation.choices import NameStatus, ServiceAddressSource, Step
 from duly.formation.lookups.name_check import NAME_TAKEN_MESSAGE
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.rules.names import get_name_error
-from duly.formation.rules.postcodes import Jurisdiction, get_jurisdictions, is_po_box
+from duly.formation.rules.postcodes import Jurisdiction, get_jurisdictions
 
 
 @dataclass(frozen=True)
@@ -62,10 +58,8 @@ def validate_office(order: FormationOrder) -> Iterator[Problem]:
         yield from address_problems
     else:
         yield from validate_jurisdiction(order)
-    if is_po_box(order.office.get("line_2", "")):
-        yield Problem("office.line_2", PO_BOX_MESSAGE)
     try:
-        validate_email(order.registered_email)
+        EmailValidator(allowlist=[])(order.registered_email)
     except ValidationError:
         yield Problem("registered_email", "Enter an email address, such as name@example.com.")
 
@@ -83,7 +77,8 @@ def validate_directors(order: FormationOrder) -> Iterator[Problem]:
         yield Problem("people", "Add at least one director.")
     for director in directors:
         yield from validate_public_details(order, director)
-        yield from validate_personal_details(director)
+        yield from validate_personal_details(order, director)
+        yield from validate_characters(director, "former_names")
 
 
 def validate_shareholders(order: FormationOrder) -> Iterator[Problem]:
@@ -109,7 +104,7 @@ def validate_control(order: FormationOrder) -> Iterator[Problem]:
         if person.is_psc and not person.is_director:
             if not person.is_shareholder:
                 yield from validate_public_details(order, person)
-            yield from validate_personal_details(person)
+            yield from validate_personal_details(order, person)
 
 
 def validate_sic_codes(order: FormationOrder) -> Iterator[Problem]:
@@ -141,6 +136,7 @@ def validate_public_details(order: FormationOrder, person: OrderPerson) -> Itera
         yield Problem("forenames", "Enter the first and any middle names.", person)
     if not person.surname:
         yield Problem("surname", "Enter the last name.", person)
+    yield from validate_characters(person, "forenames", "surname")
     match person.service_address_source:
         case ServiceAddressSource.OTHER:
             yield from validate_address(person.service_address, "service_address", person)
@@ -151,7 +147,7 @@ def validate_public_details(order: FormationOrder, person: OrderPerson) -> Itera
             yield Problem("service_address_source", message, person)
 
 
-def validate_personal_details(person: OrderPerson) -> Iterator[Problem]:
+def validate_personal_details(order: FormationOrder, person: OrderPerson) -> Iterator[Problem]:
     """Validate what directors and people with significant control give in addition."""
     if error := get_dob_error(person):
         yield Problem("dob", error, person)
@@ -159,7 +155,26 @@ def validate_personal_details(person: OrderPerson) -> Iterator[Problem]:
         yield Problem("nationality", "Enter the nationality.", person)
     if not person.country_of_residence:
         yield Problem("country_of_residence", "Enter the country of residence.", person)
+    yield from validate_characters(person, "nationality", "country_of_residence")
     yield from validate_address(person.home_address, "home_address", person)
+    if is_duplicate(order, person):
+        message = "This person is entered twice. Remove one entry and give the other their roles."
+        yield Problem("surname", message, person)
+
+
+def is_duplicate(order: FormationOrder, person: OrderPerson) -> bool:
+    """Return whether a person added earlier has the same name and date of birth."""
+    return person.dob is not None and any(
+        other.created_at < person.created_at
+        and other.dob == person.dob
+        and other.full_name.casefold() == person.full_name.casefold()
+        for other in order.people.all()
+    )
+
+
+def validate_characters(person: OrderPerson, *fields: str) -> Iterator[Problem]:
+    for field, message in find_character_errors({name: getattr(person, name) for name in fields}):
+        yield Problem(field, message, person)
 
 
 def get_dob_error(person: OrderPerson) -> str | None:

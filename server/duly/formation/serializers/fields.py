@@ -4,7 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from duly.core.errors import InvalidInputError
-from duly.formation.rules.text import collapse_whitespace
+from duly.formation.rules.names import normalize_company_name
 
 
 class TextField(serializers.CharField):
@@ -17,7 +17,8 @@ class TextField(serializers.CharField):
         super().__init__(**{"required": False, "allow_blank": True, **kwargs})
 
     def run_validation(self, data: Any = serializers.empty) -> Any:
-        text = collapse_whitespace(super().run_validation(data))
+        # All text goes to the register, so it is cleaned up as a company name is.
+        text = normalize_company_name(super().run_validation(data))
         try:
             return self.parse(text)
         except InvalidInputError as error:

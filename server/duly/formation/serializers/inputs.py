@@ -16,7 +16,6 @@ from duly.formation.choices import (
     PhotoKind,
     ServiceAddressSource,
 )
-from duly.formation.rules.names import normalize_company_name
 from duly.formation.rules.postcodes import Jurisdiction
 from duly.formation.rules.sic_search import get_sic_code
 from duly.formation.serializers.fields import TextField, build_reason_field
@@ -83,7 +82,7 @@ class OrderInputSerializer(serializers.Serializer[Any]):
     """An omitted field keeps its value."""
 
     package = serializers.ChoiceField(Package.choices, required=False)
-    proposed_name = TextField(max_length=500, parse=normalize_company_name)
+    proposed_name = TextField(max_length=500)
     office = AddressInputSerializer(required=False)
     jurisdiction = serializers.ChoiceField(
         Jurisdiction.choices, required=False, help_text="If omitted, it follows the postcode."

@@ -8,10 +8,9 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from duly.accounts.models import User
-from duly.core.errors import InvalidInputError
 from duly.formation.application.statements import list_statements
-from duly.formation.choices import NameStatus, OrderState
-from duly.formation.errors import LimitReachedError, OrderNotFoundError
+from duly.formation.choices import NameStatus
+from duly.formation.errors import InvalidFieldsError, LimitReachedError, OrderNotFoundError
 from duly.formation.models import FormationOrder
 from duly.formation.notifications import publish_order_update
 from duly.formation.packages import apply_package
@@ -21,6 +20,7 @@ from duly.formation.services.changes import assign_fields, save_and_publish
 from duly.formation.services.files import delete_order_with_files
 from duly.formation.services.people import save_people
 from duly.formation.state_machine import Action, require_action
+from duly.payments.selectors import get_succeeded_attempt
 
 MAX_DRAFT_COUNT = 20
 
@@ -33,11 +33,14 @@ def create_draft(*, user: User, order_id: UUID, package: str) -> FormationOrder:
     orders = select_own_orders(user)
     if existing_order := orders.filter(id=order_id).first():
         return existing_order
-    if orders.filter(state=OrderState.DRAFT).count() >= MAX_DRAFT_COUNT:
+    if orders.filter(paid_at=None).count() >= MAX_DRAFT_COUNT:
         raise LimitReachedError(
-            f"user {user.id} has {MAX_DRAFT_COUNT} drafts",
+            f"user {user.id} has {MAX_DRAFT_COUNT} unpaid orders",
             message=f"You can keep up to {MAX_DRAFT_COUNT} drafts. Delete one to start another.",
         )
+    # A payment outlives its purged order, and a new order with that ID could refund it.
+    if get_succeeded_attempt(order_id):
+        raise OrderNotFoundError(f"order {order_id} was paid for and purged")
     order = FormationOrder(id=order_id, user=user, registered_email=user.email)
     apply_package(order, package)
     try:
@@ -71,10 +74,7 @@ def update_order(
 
 def change_package(order: FormationOrder, package: str) -> None:
     if order.paid_at is not None:
-        message = "The package can't be changed after payment."
-        raise InvalidInputError(
-            f"order {order.id} is paid", message=message, field_errors={"package": message}
-        )
+        raise InvalidFieldsError({"package": "The package can't be changed after payment."})
     apply_package(order, package)
 
 

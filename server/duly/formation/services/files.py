@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from itertools import chain
 from uuid import UUID
 
 from django.db import transaction
@@ -15,18 +16,28 @@ def get_order_directory(order_id: UUID) -> str:
 
 
 @contextmanager
-def discard_file_on_error(path: str) -> Iterator[None]:
-    """Delete the stored file `path` if the block that would refer to it raises."""
+def discard_file_on_error(order_id: UUID, path: str) -> Iterator[None]:
+    """Delete the stored file `path` if the block raises before the order refers to it.
+
+    An error does not imply a rollback: it can come from a callback that runs after the commit.
+    """
     try:
         yield
     except Exception:
-        delete_files([path])
+        order = FormationOrder.objects.filter(id=order_id).first()
+        if order is None or path not in list_file_paths(order):
+            delete_files([path])
         raise
+
+
+def list_file_paths(order: FormationOrder) -> set[str]:
+    photo_paths = chain.from_iterable(order.people.values_list("id_doc_path", "selfie_path"))
+    return {order.certificate_path, *photo_paths, *list_evidence_paths(order)}
 
 
 def list_evidence_paths(order: FormationOrder) -> set[str]:
     pairs = order.identity_decisions.values_list("id_doc_path", "selfie_path")
-    return {path for pair in pairs for path in pair}
+    return set(chain.from_iterable(pairs))
 
 
 def delete_unreviewed_photos(order: FormationOrder, paths: Iterable[str]) -> None:
@@ -35,7 +46,5 @@ def delete_unreviewed_photos(order: FormationOrder, paths: Iterable[str]) -> Non
 
 @transaction.atomic
 def delete_order_with_files(*, order: FormationOrder) -> None:
-    pairs = order.people.values_list("id_doc_path", "selfie_path")
-    photo_paths = {path for pair in pairs for path in pair}
-    delete_files({order.certificate_path, *photo_paths, *list_evidence_paths(order)})
+    delete_files(list_file_paths(order))
     order.delete()

@@ -1,5 +1,6 @@
 """The people of an application, with their photos and personal codes."""
 
+import secrets
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
@@ -9,6 +10,7 @@ from django.db import IntegrityError, transaction
 
 from duly.core.uploads import store_image
 from duly.formation.application.control import derive_control_nature, get_share_capital
+from duly.formation.application.personal_codes import get_personal_code
 from duly.formation.choices import IdStatus, PersonRole, PhotoKind
 from duly.formation.encryption import encrypt_text
 from duly.formation.errors import LimitReachedError, PersonNotFoundError
@@ -24,6 +26,9 @@ from duly.formation.state_machine import Action, require_action
 
 MAX_PERSON_COUNT = 20
 PERSON_LIMIT_MESSAGE = f"An application can have up to {MAX_PERSON_COUNT} people."
+# A random first version keeps a person who is removed, then added under the same ID, from reaching
+# a version that an agent has already seen.
+FIRST_VERSION_LIMIT = 2**30
 PHOTO_FIELDS: dict[str, str] = {
     PhotoKind.ID_DOCUMENT: "id_doc_path",
     PhotoKind.SELFIE: "selfie_path",
@@ -53,7 +58,7 @@ def create_person(order: FormationOrder, person_id: UUID) -> OrderPerson:
             f"order {order.id} has {MAX_PERSON_COUNT} people", message=PERSON_LIMIT_MESSAGE
         )
     try:
-        return order.people.create(id=person_id)
+        return order.people.create(id=person_id, version=secrets.randbelow(FIRST_VERSION_LIMIT))
     except IntegrityError as error:
         raise PersonNotFoundError(f"person {person_id} belongs to another order") from error
 
@@ -108,7 +113,7 @@ def remove_person(*, order_id: UUID, person_id: UUID) -> None:
 
 def save_photo(*, order_id: UUID, person_id: UUID, kind: str, upload: "File[Any]") -> None:
     path = store_image(upload, directory=get_order_directory(order_id))
-    with discard_file_on_error(path), transaction.atomic():
+    with discard_file_on_error(order_id, path), transaction.atomic():
         order = lock_order(order_id)
         require_action(order, Action.EDIT)
         person = get_person(order, person_id)
@@ -123,6 +128,9 @@ def save_personal_code(*, order_id: UUID, person_id: UUID, personal_code: str) -
     order = lock_order(order_id)
     require_action(order, Action.ADD_PERSONAL_CODE)
     person = get_person(order, person_id)
+    if get_personal_code(person) not in ("", personal_code):
+        # An agent may already have copied the previous code from the filing sheet.
+        order.version += 1
     person.encrypted_personal_code = encrypt_text(personal_code)
     person.save()
     save_and_publish(order)

@@ -5,34 +5,26 @@ from typing import Any
 from uuid import UUID
 
 from django.core.files import File
-from django.db import transaction
+from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from duly.accounts.models import User
-from duly.core.errors import InvalidInputError
 from duly.core.uploads import store_pdf
-from duly.formation.application.compliance import CheckStatus, ComplianceCheck, list_warnings
-from duly.formation.choices import IdStatus, NameStatus, OrderState, Step
-from duly.formation.errors import StaleVersionError, UnverifiedPeopleError
-from duly.formation.lookups.availability import check_name_availability
+from duly.formation.application.incorporation import find_incorporation_errors
+from duly.formation.choices import IdStatus, OrderState
+from duly.formation.errors import InvalidFieldsError, StaleVersionError, UnverifiedPeopleError
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.selectors import get_person, lock_order
 from duly.formation.services.changes import save_and_publish
 from duly.formation.services.files import discard_file_on_error, get_order_directory
 from duly.formation.services.lifecycle import refund_order
 from duly.formation.state_machine import (
-    REVIEW_STATES,
     Action,
     apply_transition,
     is_everyone_verified,
     require_action,
 )
 from duly.monitoring.watches import follow_new_company
-
-NAME_WARNINGS = {
-    NameStatus.TAKEN: ("The name has been taken since payment", "Ask the founder for another."),
-    NameStatus.NOT_CHECKED: ("The name couldn't be rechecked", "Check it before you file."),
-}
 
 
 def record_photo_access(*, order: FormationOrder, person_id: UUID, agent: User) -> OrderPerson:
@@ -93,7 +85,7 @@ def mark_filed(*, order_id: UUID, agent: User, version: int) -> None:
 
 
 def lock_current_order(order_id: UUID, action: Action, version: int) -> FormationOrder:
-    """Lock the order for `action`, unless it was resubmitted after the agent saw `version`."""
+    """Lock the order for `action`, unless it changed after the agent saw `version`."""
     order = lock_order(order_id)
     require_action(order, action)
     if order.version != version:
@@ -119,39 +111,23 @@ def upload_certificate(
     company_number: str,
     incorporated_on: date | None = None,
 ) -> None:
+    incorporated_on = incorporated_on or timezone.localdate()
     path = store_pdf(upload, directory=get_order_directory(order_id))
-    with discard_file_on_error(path), transaction.atomic():
+    with discard_file_on_error(order_id, path), transaction.atomic():
         order = lock_order(order_id)
         require_action(order, Action.UPLOAD_CERTIFICATE)
+        errors = find_incorporation_errors(
+            order, company_number=company_number, incorporated_on=incorporated_on
+        )
+        if field_errors := dict(errors):
+            raise InvalidFieldsError(field_errors)
         order.certificate_path = path
         order.company_number = company_number
-        order.incorporated_on = incorporated_on or timezone.localdate()
-        validate_incorporation(order, order.incorporated_on)
-        apply_transition(order, Action.UPLOAD_CERTIFICATE, actor=agent)
+        order.incorporated_on = incorporated_on
+        try:
+            apply_transition(order, Action.UPLOAD_CERTIFICATE, actor=agent)
+        except IntegrityError as error:
+            message = "Another application already has this company number."
+            raise InvalidFieldsError({"company_number": message}) from error
         if order.user is not None:
             follow_new_company(user=order.user, number=company_number, name=order.proposed_name)
-
-
-def validate_incorporation(order: FormationOrder, incorporated_on: date) -> None:
-    field_errors = {}
-    if FormationOrder.objects.filter(company_number=order.company_number).exists():
-        field_errors["company_number"] = "Another application already has this company number."
-    if not timezone.localdate(order.paid_at) <= incorporated_on <= timezone.localdate():
-        field_errors["incorporated_on"] = "Enter a date between the payment and today."
-    if field_errors:
-        raise InvalidInputError(
-            f"order {order.id} has invalid {', '.join(field_errors)}",
-            message=" ".join(field_errors.values()),
-            field_errors=field_errors,
-        )
-
-
-def list_filing_warnings(*, order: FormationOrder, agent: User) -> list[ComplianceCheck]:
-    """Return the warnings of an order under review, with its name checked again."""
-    if order.state not in REVIEW_STATES:
-        return []
-    availability = check_name_availability(order.proposed_name, client_id=str(agent.id))
-    warnings = list_warnings(order)
-    if texts := NAME_WARNINGS.get(availability.status):
-        warnings.insert(0, ComplianceCheck(Step.NAME, CheckStatus.WARNING, *texts))
-    return warnings

@@ -18,6 +18,7 @@ from duly.formation.serializers.inputs import (
 from duly.formation.serializers.orders import AgentOrderSerializer
 from duly.formation.serializers.parts import FilingSheetSerializer, PhotoLinksSerializer
 from duly.formation.services import review
+from duly.formation.services.filing_warnings import list_filing_warnings
 from duly.formation.views.base import AgentOrderView
 
 
@@ -65,7 +66,7 @@ class FilingSheetView(AgentOrderView):
         order = get_order_detail(order_id)
         sheet = {
             "version": order.version,
-            "warnings": review.list_filing_warnings(order=order, agent=self.agent),
+            "warnings": list_filing_warnings(order=order, agent=self.agent),
             "sections": build_filing_sections(order),
         }
         return Response(FilingSheetSerializer(sheet).data)

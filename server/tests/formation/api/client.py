@@ -112,3 +112,7 @@ class AgentApi:
 
 def get_first_person(order):
     return order.people.all()[0]
+
+
+def get_payment_result(body):
+    return body["state"], body["payment"]["status"]

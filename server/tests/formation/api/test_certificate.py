@@ -1,12 +1,16 @@
+import threading
 from datetime import timedelta
 
 import pytest
 from django.utils import timezone
 
 from duly.formation.services.files import delete_order_with_files
+from duly.formation.state_machine import apply_transition
 from duly.monitoring.models import Watch
+from tests.accounts.factories import AgentFactory
 from tests.core.files import PDF_CONTENT, create_upload
 from tests.formation.api.client import AgentApi, FounderApi
+from tests.support import create_client, run_concurrently
 
 
 @pytest.fixture
@@ -24,10 +28,10 @@ def test_uploaded_certificate_incorporates_the_order_and_opens(
 ):
     founder = FounderApi(user_client, order)
 
-    reviewer.upload_certificate(company_number="sc 12345")
+    reviewer.upload_certificate(company_number="1690 4412")
 
     body = founder.get_order()
-    assert (body["state"], body["company_number"]) == ("incorporated", "SC012345")
+    assert (body["state"], body["company_number"]) == ("incorporated", "16904412")
     assert client.get(founder.view_certificate().json()["url"]).getvalue() == PDF_CONTENT
 
 
@@ -53,10 +57,41 @@ def test_file_that_is_not_a_pdf_is_refused(reviewer):
     assert reviewer.upload_certificate(file=create_upload(b"text")).json()["code"] == "invalid_pdf"
 
 
-def test_malformed_company_number_is_refused(reviewer):
-    response = reviewer.upload_certificate(company_number="Larkfield")
+@pytest.mark.parametrize("number", ["Larkfield", "1690441", "SC904412", "OC904412"])
+def test_number_that_a_new_english_company_cannot_have_is_refused(reviewer, number):
+    response = reviewer.upload_certificate(company_number=number)
 
     assert list(response.json()["field_errors"]) == ["company_number"]
+
+
+@pytest.mark.parametrize(
+    ("jurisdiction", "number"),
+    [("wales", "16904412"), ("scotland", "SC904412"), ("northern-ireland", "NI704412")],
+)
+def test_number_of_the_orders_jurisdiction_is_accepted(reviewer, order, jurisdiction, number):
+    order.jurisdiction = jurisdiction
+    order.save()
+
+    response = reviewer.upload_certificate(company_number=number.lower())
+
+    assert response.json()["company_number"] == number
+
+
+@pytest.mark.django_db(transaction=True)
+def test_number_given_to_two_orders_at_once_is_refused_for_one(create_order, monkeypatch):
+    orders = [create_order("awaiting_register") for _ in range(2)]
+    reviewers = [AgentApi(create_client(AgentFactory()), order) for order in orders]
+    barrier = threading.Barrier(2, timeout=15)
+
+    def apply_together(*args, **kwargs):
+        barrier.wait()
+        apply_transition(*args, **kwargs)
+
+    monkeypatch.setattr("duly.formation.services.review.apply_transition", apply_together)
+
+    responses = run_concurrently([reviewer.upload_certificate for reviewer in reviewers])
+
+    assert sorted(response.status_code for response in responses) == [200, 400]
 
 
 def test_company_number_of_another_order_is_refused(reviewer, create_order):

@@ -6,6 +6,8 @@ from django.test.utils import CaptureQueriesContext
 
 from duly.formation.models import FormationOrder
 from duly.formation.services.drafts import MAX_DRAFT_COUNT
+from duly.formation.services.files import delete_order_with_files
+from tests.accounts.factories import UserFactory
 from tests.formation.api.client import FounderApi
 from tests.formation.factories import OrderFactory, PersonFactory
 from tests.support import create_client, run_concurrently
@@ -103,6 +105,8 @@ def test_chosen_jurisdiction_survives_an_address_edit(founder):
         ({"office": {**OFFICE, "postcode": "JE2 3AB"}}, "office.postcode"),
         ({"office": {**OFFICE, "postcode": ""}}, "office.postcode"),
         ({"office": {**OFFICE, "country": "France"}}, "office.country"),
+        ({"office": {**OFFICE, "town": "Stoke 🙂"}}, "office.town"),
+        ({"registered_email": "sam@localhost"}, "registered_email"),
         ({"jurisdiction": "scotland"}, "jurisdiction"),
         ({"registered_email": "sam@"}, "registered_email"),
     ],
@@ -186,3 +190,23 @@ def test_order_detail_has_a_constant_query_count(user_client, user):
     PersonFactory.create_batch(10, order=founder.order)
 
     assert count_queries(founder.get_order) == query_count
+
+
+def test_id_of_a_purged_paid_order_cannot_be_reused(create_order):
+    order = create_order("incorporated")
+    order_id = order.id
+    delete_order_with_files(order=order)
+
+    assert create_draft(create_client(UserFactory()), order_id).status_code == 404
+
+
+def test_cancelled_drafts_count_towards_the_limit(user_client, user):
+    OrderFactory.create_batch(MAX_DRAFT_COUNT, user=user, state="cancelled", paid_at=None)
+
+    assert create_draft(user_client).json()["code"] == "limit_reached"
+
+
+def test_pasted_email_loses_its_invisible_characters(founder):
+    order = founder.edit(registered_email="\u202asam@example.com\u202c").json()
+
+    assert order["registered_email"] == "sam@example.com"

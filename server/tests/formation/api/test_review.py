@@ -1,6 +1,6 @@
 import pytest
 
-from dev.seed.sample_orders import FIRST_DIRECTOR, SHAREHOLDER
+from dev.seed.sample_orders import FIRST_DIRECTOR, SECOND_DIRECTOR, SHAREHOLDER
 from duly.formation.models import PhotoAccess
 from tests.accounts.factories import AgentFactory
 from tests.formation.api.client import AgentApi, FounderApi, get_first_person
@@ -195,3 +195,43 @@ def test_filing_sheet_warns_that_the_name_has_been_taken(reviewer, register):
     register.add_company("16000001", "LARKFIELD CERAMICS LIMITED")
 
     assert "The name has been taken since payment" in get_warning_titles(reviewer)
+
+
+def test_approval_of_a_person_who_was_replaced_under_the_same_id_is_a_conflict(reviewer, founder):
+    reviewer.request_changes()
+    founder.remove_person()
+    founder.save_person(reviewer.person.id, **{**FIRST_DIRECTOR, "surname": "Hale"})
+    founder.upload_photo(kind="id_document")
+    founder.upload_photo(kind="selfie")
+    founder.confirm_statements()
+    founder.resubmit()
+
+    assert reviewer.decide_identity().json()["code"] == "stale_version"
+
+
+def test_filing_with_a_personal_code_that_has_been_replaced_is_a_conflict(reviewer, founder):
+    founder.add_personal_code(code="A1B-2H3D-4E5F")
+    reviewer.decide_identity()
+
+    founder.add_personal_code(code="Z9Y-2H3D-4E5F")
+
+    assert reviewer.mark_filed().json()["code"] == "stale_version"
+
+
+def test_filing_sheet_warns_of_a_code_given_for_two_people(user_client, agent_client, create_order):
+    order = create_order("identity_review", members=[FIRST_DIRECTOR, SECOND_DIRECTOR])
+    for person in order.people.all():
+        FounderApi(user_client, order).add_personal_code(person.id)
+
+    titles = get_warning_titles(AgentApi(agent_client, order))
+
+    assert titles == ["Each person needs their own personal code"]
+
+
+def test_repeating_a_personal_code_does_not_block_filing(reviewer, founder):
+    reviewer.decide_identity()
+
+    founder.add_personal_code()
+    founder.add_personal_code()
+
+    assert reviewer.mark_filed().json()["state"] == "awaiting_register"
