@@ -14,7 +14,7 @@ const DATA_FACTS: Fact[] = [
   {
     icon: 'business',
     title: 'The UK companies register',
-    text: 'Company records come from Companies House. Contains public sector information licensed under the Open Government Licence v3.0.',
+    text: 'Company records come from the public register, which is kept by Companies House.',
   },
   {
     icon: 'time',

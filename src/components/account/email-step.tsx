@@ -38,12 +38,21 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
       title="Sign in to Duly"
       description="Follow companies, get alerts and form your own. New here? The same steps create your account."
       footer={
-        <ActionButton
-          label="Send code"
-          disabled={isBlank}
-          isLoading={request.isPending}
-          onPress={sendCode}
-        />
+        <>
+          {error && !fieldError && (
+            <Banner
+              tone={error.isOffline ? 'warning' : 'error'}
+              icon={error.isOffline ? 'cloud-offline' : undefined}
+              message={error.message}
+            />
+          )}
+          <ActionButton
+            label="Send code"
+            disabled={isBlank}
+            isLoading={request.isPending}
+            onPress={sendCode}
+          />
+        </>
       }
     >
       <FormField
@@ -63,13 +72,6 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
         enterKeyHint="send"
         submitBehavior="submit"
       />
-      {error && !fieldError && (
-        <Banner
-          tone={error.isOffline ? 'warning' : 'error'}
-          icon={error.isOffline ? 'cloud-offline' : undefined}
-          message={error.message}
-        />
-      )}
       {error?.code === 'too_many_codes' && (
         <TextButton label="I already have a code" onPress={() => onCodeSent(email.trim())} />
       )}
