@@ -53,8 +53,8 @@ async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'], iframes: false })
-    // These rules are about a web page's keyboard and title, which a phone screen does not have.
-    .disableRules(['document-title', 'scrollable-region-focusable'])
+    // These rules are about a web page's autofill tokens, title and keyboard, not a phone's.
+    .disableRules(['autocomplete-valid', 'document-title', 'scrollable-region-focusable'])
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -18,7 +18,7 @@ export function KeyValueItem({ label, value, valueColor }: KeyValueItemProps): R
       <AppText color="textSecondary" style={!isCompact && styles.label}>
         {label}
       </AppText>
-      <AppText variant="bodyStrong" color={valueColor} isTabular style={!isCompact && styles.value}>
+      <AppText variant="bodyStrong" color={valueColor} style={!isCompact && styles.value}>
         {value}
       </AppText>
     </View>

@@ -43,7 +43,7 @@ export function ListItem({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="detail" color="textSecondary" isTabular>
+          <AppText variant="detail" color="textSecondary">
             {detail}
           </AppText>
         ) : null}

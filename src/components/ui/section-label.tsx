@@ -30,10 +30,18 @@ export function SectionLabel({ title, action }: SectionLabelProps): ReactElement
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1, paddingVertical: SPACING.sm, letterSpacing: 0.7, textTransform: 'uppercase' },
+  title: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingVertical: SPACING.sm,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
 });

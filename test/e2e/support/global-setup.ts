@@ -1,4 +1,5 @@
-import { PREVIEW_URL, REGISTER_RATE_LIMIT, REGISTER_URL } from './addresses';
+import { PREVIEW_URL, REGISTER_RATE_LIMIT } from './addresses';
+import { sendRegisterCommand } from './register';
 
 /** Requests the preview's bundle once, so that no journey's timeout includes bundling it. */
 async function warmPreview() {
@@ -9,13 +10,9 @@ async function warmPreview() {
   if (!response.ok) throw new Error(`preview bundle failed with ${response.status}: ${body}`);
 }
 
-async function raiseRegisterQuota() {
-  await fetch(`${REGISTER_URL}/_control/enforce_quota`, {
-    method: 'POST',
-    body: JSON.stringify({ limit: REGISTER_RATE_LIMIT }),
-  });
-}
-
 export default async function setUpJourneys() {
-  await Promise.all([warmPreview(), raiseRegisterQuota()]);
+  await Promise.all([
+    warmPreview(),
+    sendRegisterCommand('enforce_quota', { limit: REGISTER_RATE_LIMIT }),
+  ]);
 }
