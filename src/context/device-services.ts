@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '@/hooks/use-required-context';
+import type { AppearanceService } from '@/lib/services/appearance';
 import type { CheckoutService } from '@/lib/services/checkout';
 import type { DocumentService } from '@/lib/services/documents';
 import type { MediaService } from '@/lib/services/media';
@@ -9,6 +10,7 @@ import type { SecurityService } from '@/lib/services/security';
 
 /** Everything that needs a phone's native modules. The entry point supplies the implementation. */
 export interface DeviceServices {
+  appearance: AppearanceService;
   checkout: CheckoutService;
   documents: DocumentService;
   media: MediaService;

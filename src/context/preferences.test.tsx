@@ -66,3 +66,11 @@ it('ends on the last of several quick choices', async () => {
   expect(screen.getByRole('tab', { name: 'System' })).toBeSelected();
   expect(api.getRequests('PATCH /me').at(-1)?.body).toEqual({ theme: 'system' });
 });
+
+it("applies the chosen theme to the system's pickers and dialogs", async () => {
+  const { services } = await renderSettings();
+
+  await chooseTheme('Dark');
+
+  expect(services.appearance.setSystemTheme).toHaveBeenLastCalledWith('dark');
+});

@@ -7,6 +7,7 @@ import { useUpdatePreferences } from '@/api/account';
 import type { Account } from '@/api/generated';
 import { useAuth } from '@/context/auth';
 import { ColorSchemeContext } from '@/context/color-scheme';
+import { useDeviceServices } from '@/context/device-services';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { readStoredValue } from '@/lib/stored-value';
@@ -33,6 +34,7 @@ const PreferencesContext = createContext<Preferences | null>(null);
 
 /** Provides the theme, and renders `children` once the stored one has been read. */
 export function PreferencesProvider({ children }: PropsWithChildren): ReactNode {
+  const { appearance } = useDeviceServices();
   const { user } = useAuth();
   const isOnline = useIsOnline();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -53,8 +55,10 @@ export function PreferencesProvider({ children }: PropsWithChildren): ReactNode 
   }, []);
 
   useEffect(() => {
-    if (choice) void AsyncStorage.setItem(THEME_KEY, JSON.stringify(choice));
-  }, [choice]);
+    if (!choice) return;
+    appearance.setSystemTheme(choice.theme);
+    void AsyncStorage.setItem(THEME_KEY, JSON.stringify(choice));
+  }, [appearance, choice]);
 
   useEffect(() => {
     if (!choice || choice.isSynced || !isSignedIn || !isOnline) return;

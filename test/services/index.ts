@@ -6,6 +6,7 @@ import { createFakeSecurityService } from './security';
 
 export function createFakeServices() {
   return {
+    appearance: { setSystemTheme: jest.fn() },
     checkout: createFakeCheckoutService(),
     documents: createFakeDocumentService(),
     media: createFakeMediaService(),
