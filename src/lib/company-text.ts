@@ -67,11 +67,11 @@ export function describeFiling(filing: Filing): string {
   ]);
 }
 
-export function describeChargeDates(charge: Charge): string {
-  return joinDetails([
+export function listChargeDates(charge: Charge): string[] {
+  return [
     labelDate('Created', charge.created_on) ?? labelDate('Registered', charge.delivered_on),
     labelDate('Satisfied', charge.satisfied_on),
-  ]);
+  ].filter((line) => line !== null);
 }
 
 export function describePersonsEntitled(charge: Charge): string {

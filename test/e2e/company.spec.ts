@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
+import { sendRegisterCommand } from './support/register';
 import { openSection, readPdfText, scrollToEnd, searchFor } from './support/research';
 
 test('a company with charges and no insolvency lists charges and "None on record"', async ({
@@ -99,4 +100,51 @@ test("an officer's other companies open their profiles", async ({ page }) => {
 test('markup in a name is shown as text', async ({ page }) => {
   await page.goto('/company/13377001');
   await expect(page.getByRole('heading', { name: '"><B>OAK</B> & ASH LTD' })).toBeVisible();
+});
+
+test('a first overview costs at most 7 register requests, and a second device none', async ({
+  page,
+  openDevice,
+}) => {
+  const number = '90004242';
+  async function viewOverview(device: typeof page) {
+    await device.goto(`/company/${number}`);
+    await expect
+      .poll(() => device.evaluate(() => localStorage.getItem('query-cache')))
+      .toContain('appointment_id');
+    await expect(device.getByText('Owns 75% or more of the shares')).toBeVisible();
+    return sendRegisterCommand('get_call_count', { path: `/company/${number}*` });
+  }
+
+  const firstCount = await viewOverview(page);
+  expect(firstCount).toBeLessThanOrEqual(7);
+  expect(await viewOverview(await openDevice())).toBe(firstCount);
+});
+
+test('a section that the register fails to return loads on Retry', async ({ page }) => {
+  const number = '90004243';
+  await sendRegisterCommand('fail_requests', { path: `/company/${number}/charges` });
+  await page.goto(`/company/${number}?section=charges`);
+  await expect(page.getByText("Couldn't load charges")).toBeVisible();
+  await expect(page.getByText('None on record')).toBeHidden();
+
+  await sendRegisterCommand('clear_faults', {});
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('None on record')).toBeVisible();
+});
+
+test('a partnership of 1,943 officers loads to its end and mounts few rows', async ({ page }) => {
+  let hasLoadedLastPage = false;
+  page.on('response', (response) => {
+    hasLoadedLastPage ||= response.url().endsWith('/officers?page=20');
+  });
+  await page.goto('/company/OC304519?section=officers');
+  await expect(page.getByTestId('officer-item').first()).toBeVisible();
+  await expect
+    .poll(() => scrollToEnd(page, 'profile-list').then(() => hasLoadedLastPage), {
+      intervals: [200],
+      timeout: 90_000,
+    })
+    .toBe(true);
+  expect(await page.getByTestId('officer-item').count()).toBeLessThan(60);
 });

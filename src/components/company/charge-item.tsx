@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Charge } from '@/api/generated';
 import { DetailLine } from '@/components/company/detail-line';
+import { StatusLine } from '@/components/company/status-line';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
-import { StatusBadge } from '@/components/ui/status-badge';
-import { SPACING } from '@/constants/theme';
-import { describeChargeDates, describePersonsEntitled } from '@/lib/company-text';
+import { listChargeDates, describePersonsEntitled } from '@/lib/company-text';
 
 export function ChargeItem({ charge }: { charge: Charge }): ReactElement {
   return (
     <ListItem
       testID="charge-item"
       title={describePersonsEntitled(charge)}
-      detail={describeChargeDates(charge)}
+      detail={listChargeDates(charge).join('\n')}
       leading={
         <IconTile
           icon={charge.status.tone === 'warning' ? 'lock-closed' : 'lock-open'}
@@ -22,13 +20,8 @@ export function ChargeItem({ charge }: { charge: Charge }): ReactElement {
         />
       }
     >
-      <DetailLine text={charge.title} />
       <DetailLine text={charge.particulars} />
-      <View style={styles.badge}>
-        <StatusBadge label={charge.status.label} tone={charge.status.tone} />
-      </View>
+      <StatusLine text={charge.title} status={charge.status} />
     </ListItem>
   );
 }
-
-const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

@@ -15,6 +15,9 @@ import { openCompany } from '@/lib/company-links';
 import { describeControlPeriod, describeEmptySection, listControlNotes } from '@/lib/company-text';
 import { sortCurrentFirst } from '@/lib/grouped-rows';
 
+/** The register includes it in an owner's name, where it would become the first initial. */
+const HONORIFIC = /^(Mr|Mrs|Ms|Miss|Mx|Dr|Sir|Dame|Prof|Professor)\.? /;
+
 function ControllingPersonItem({ person }: { person: ControllingPerson }): ReactElement {
   const companyNumber = person.company_number;
   return (
@@ -23,7 +26,7 @@ function ControllingPersonItem({ person }: { person: ControllingPerson }): React
       detail={person.natures_of_control.join('\n')}
       leading={
         <IconTile
-          name={person.name}
+          name={person.name.replace(HONORIFIC, '')}
           isRound={!person.is_corporate}
           tone={person.is_current ? 'accent' : 'neutral'}
         />

@@ -10,7 +10,6 @@ import type {
 } from '@/api/generated';
 import type { Page } from '@/api/paged-resource';
 import {
-  describeChargeDates,
   describeControlPeriod,
   describeDeadline,
   describeEmptySection,
@@ -19,6 +18,7 @@ import {
   describePersonsEntitled,
   describePractitioner,
   describeSicCode,
+  listChargeDates,
   listControlNotes,
   listTenureDates,
   SEVERITY_TONES,
@@ -129,7 +129,7 @@ export function buildOfficersSection(page: OfficerPage, isHeldElsewhere: boolean
 export function buildChargesSection(page: ChargePage, isHeldElsewhere: boolean): Markup {
   const rows = page.items.map((charge) =>
     buildRow(buildBadge(charge.status.label, charge.status.tone), describePersonsEntitled(charge), [
-      joinDetails([charge.title, describeChargeDates(charge)]),
+      joinDetails([charge.title, ...listChargeDates(charge)]),
       charge.particulars,
     ]),
   );
@@ -143,14 +143,19 @@ export function buildChargesSection(page: ChargePage, isHeldElsewhere: boolean):
 }
 
 export function buildInsolvencySection(page: InsolvencyPage, isHeldElsewhere: boolean): Markup {
-  const rows = page.items.map(({ type, is_solvent: isSolvent, dates, practitioners }, index) =>
-    buildRow(`Case ${index + 1}`, type.label, [
-      isSolvent && SOLVENT_CASE_NOTE,
-      ...dates.map(({ label, date }) => `${label}: ${formatDate(date)}`),
+  const rows = page.items.flatMap(
+    ({ type, is_solvent: isSolvent, dates, practitioners }, index) => [
+      buildRow(buildBadge(`Case ${index + 1}`, isSolvent ? 'accent' : 'error'), type.label, [
+        isSolvent && SOLVENT_CASE_NOTE,
+        ...dates.map(({ label, date }) => `${label}: ${formatDate(date)}`),
+      ]),
       ...practitioners.map((practitioner) =>
-        joinDetails([practitioner.name, describePractitioner(practitioner), practitioner.address]),
+        buildRow(`Named in case ${index + 1}`, practitioner.name, [
+          describePractitioner(practitioner),
+          practitioner.address,
+        ]),
       ),
-    ]),
+    ],
   );
   return buildListSection({
     title: TITLES.insolvency,

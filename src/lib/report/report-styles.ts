@@ -11,7 +11,15 @@ const toneRules = (['accent', 'success', 'warning', 'error', 'neutral'] as const
 // Rows are blocks that carry their own labels, because iOS does not repeat a table's header.
 // prettier-ignore
 export const REPORT_STYLES = html`<style>
-  @page { size: A4; margin: ${`${top}pt ${right}pt ${bottom}pt ${left}pt`}; }
+  @page {
+    size: A4;
+    margin: ${`${top}pt ${right}pt ${bottom}pt ${left}pt`};
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font: 8pt sans-serif;
+      color: ${colors.textTertiary};
+    }
+  }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body {
     font: 9.5pt/1.4 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;

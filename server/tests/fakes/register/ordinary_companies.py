@@ -28,6 +28,8 @@ NI655208|ACME DAIRIES LIMITED|2018-08-30|7 Bann Road, Ballymena, BT42 1BW|10511|
 SC204170|CAIRN DISTILLERS LIMITED|2000-02-21|Glen Road, Elgin, IV30 8SL|11010|ltd|active
 R0000731|LAGAN LINEN COMPANY LIMITED|1904-05-02|4 Bleach Green, Lisburn, BT28 1TS|13921|ltd|active
 04019873|KESTREL AVIONICS PLC|2000-06-22|Hangar 6, Farnborough, GU14 6XA|30300|plc|active
+08563310|SOLENT SAILMAKERS LIMITED|2013-06-10|3 Ferry Hard, Gosport, PO12 1EP|13922|ltd|active
+SC601877|ORKNEY TIDAL LTD|2018-07-05|1 Pier Road, Kirkwall, KW15 1LE|35110|ltd|active
 BR019442|NORDLYS SHIPPING AS|2017-04-03|2 Quayside, Newcastle, NE1 3DX||uk-establishment|open
 BR008127|VELA TEXTILES SPA|2005-01-17|11 Lace Market, Derby, DE1 3AE||uk-establishment|closed
 FC027731|HUDSON FREIGHT INC.|2007-08-14|40 Water Street, New York, 10004||oversea-company|converted-closed
@@ -60,6 +62,13 @@ def build_ordinary_companies():
             get_past_date(75),
             "Innovation Centre, Oxford, OX4 4GP",
             "28990",
+        ),
+        build_company(
+            "16950001",
+            "WRENFIELD STUDIO LTD",
+            get_past_date(0),
+            "2 Kiln Yard, Stoke-on-Trent, ST1 4AB",
+            "74100",
         ),
         build_company(
             "09102284",
