@@ -9,6 +9,7 @@ from duly.formation.rules.text import fold_text
 from duly.register.sic_codes import get_sic_titles
 
 MAX_RESULT_COUNT = 30
+MAX_WORD_COUNT = 16
 # Offered before anything is typed: the first lines of the keyword file.
 SUGGESTION_COUNT = 8
 STOP_WORDS = frozenset({"A", "AN", "AND", "FOR", "I", "IN", "MY", "OF", "OR", "THE", "TO", "WE"})
@@ -87,7 +88,7 @@ def score_entry(entry: IndexEntry, words: list[str]) -> tuple[int, int]:
 def search_sic_codes(query: str) -> list[SicCode]:
     """Return the codes that match the most words of `query`, closest first."""
     # Statistical tables print 62012 as 62.01/2.
-    words = split_words(re.sub(r"(?<=\d)[./ ](?=\d)", "", query))
+    words = split_words(re.sub(r"(?<=\d)[./ ](?=\d)", "", query))[:MAX_WORD_COUNT]
     if not words:
         return [entry.sic_code for entry in build_index()[:SUGGESTION_COUNT]]
     scores = {entry.sic_code: score_entry(entry, words) for entry in build_index()}
