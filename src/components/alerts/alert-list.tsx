@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { loadNextPage } from '@/api/next-page';
 import { AlertRow } from '@/components/alerts/alert-row';
 import { GroupedRow } from '@/components/ui/grouped-row';
 import { NextPageFooter } from '@/components/ui/next-page-footer';
@@ -33,13 +34,6 @@ export function AlertList({ query, banners }: AlertListProps): ReactElement {
     );
   }
 
-  async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchNextPageError) return;
-    // Starting the next page would cancel a refetch that is bringing new alerts.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       data={buildFeedRows(query.data?.alerts ?? [], now)}
@@ -54,7 +48,7 @@ export function AlertList({ query, banners }: AlertListProps): ReactElement {
           onRetry={() => query.fetchNextPage()}
         />
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       // Anchoring the visible rows would put a new alert above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { usePush } from '@/context/push';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-const OFF_MESSAGE = 'Notifications are off. Alerts still appear here.';
+const OFF_MESSAGE = 'Notifications are off.\nAlerts still appear here.';
 
 /** Says when pushes cannot reach this device, and renders nothing while they can. */
 export function NotificationBanner(): ReactNode {

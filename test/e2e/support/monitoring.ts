@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { REGISTER_URL } from './addresses';
+import { sendRegisterCommand } from './register';
 import { callApi } from './session';
 
 const SWIPE_DISTANCE = 220;
@@ -13,14 +13,6 @@ export async function setPushPermission(page: Page, permission: 'granted' | 'den
   await page.addInitScript((value) => {
     if (location.protocol === 'http:') localStorage.setItem('preview.pushPermission', value);
   }, permission);
-}
-
-async function sendRegisterCommand(command: string, parameters: object) {
-  const response = await fetch(`${REGISTER_URL}/_control/${command}`, {
-    method: 'POST',
-    body: JSON.stringify(parameters),
-  });
-  if (!response.ok) throw new Error(`${command} answered ${response.status}`);
 }
 
 /** Adds a company that no other test uses to the fake register, and returns its number. */
