@@ -6,5 +6,5 @@ CHAT_PAGE_SIZE = 50
 CHAT_PUSH_DELAY_SECONDS = 3
 
 SOCKET_AUTHENTICATION_TIMEOUT_SECONDS = 10
-# The app sends a heartbeat every 15 seconds.
+# The app sends a heartbeat every 25 seconds.
 SOCKET_IDLE_TIMEOUT_SECONDS = 60

@@ -64,24 +64,30 @@ def get_last_number(order: FormationOrder) -> int:
     return order.messages.order_by("-number").values_list("number", flat=True).first() or 0
 
 
-def get_read_number(order: FormationOrder, reader_role: ChatRole, last_number: int) -> int:
-    """Return the number up to which `reader_role` has read every message of the other side."""
-    unread = select_unread_messages(reader_role).filter(order=order, number__lte=last_number)
-    first_unread_number: int | None = unread.aggregate(number=Min("number"))["number"]
-    return last_number if first_unread_number is None else first_unread_number - 1
+def get_read_numbers(order: FormationOrder, last_number: int) -> dict[ChatRole, int]:
+    """Return, for each side, the number up to which it has read the other side's messages."""
+    unread = order.messages.filter(
+        # Naming both roles lets PostgreSQL seek in the index of unread messages.
+        sender_role__in=ChatRole.values,
+        read_at=None,
+        number__lte=last_number,
+    )
+    first_unread_numbers = dict(unread.values_list("sender_role").annotate(Min("number")))
+    return {role: first_unread_numbers.get(role.opposite, last_number + 1) - 1 for role in ChatRole}
 
 
 def get_conversation_status(conversation: Conversation) -> ConversationStatus:
     order = conversation.order
     last_number = get_last_number(order)
+    read_numbers = get_read_numbers(order, last_number)
     return ConversationStatus(
         order_id=order.id,
         company_name=order.proposed_name,
         role=conversation.role,
         is_closed=conversation.is_closed,
         last_number=last_number,
-        founder_read_number=get_read_number(order, ChatRole.FOUNDER, last_number),
-        agent_read_number=get_read_number(order, ChatRole.AGENT, last_number),
+        founder_read_number=read_numbers[ChatRole.FOUNDER],
+        agent_read_number=read_numbers[ChatRole.AGENT],
     )
 
 

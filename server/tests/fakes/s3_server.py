@@ -102,7 +102,9 @@ class S3Server:
         try:
             if not client.list_buckets()["Buckets"]:
                 client.create_bucket(Bucket=self.bucket)
-            client.put_object(Bucket=self.bucket, Key="ready", Body=b"ready")
+            # A new server can accept one write and then stall while it creates its volumes.
+            for _ in range(3):
+                client.put_object(Bucket=self.bucket, Key="ready", Body=b"ready")
         except (BotoCoreError, ClientError):
             return False
         return True

@@ -1,7 +1,7 @@
 import { CLOSE_CODES, type ClientFrame, type ServerFrame } from '@/lib/chat/frames';
 import { Observable } from '@/lib/chat/observable';
 
-export const HEARTBEAT_INTERVAL_MS = 15_000;
+export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const REPLY_TIMEOUT_MS = 10_000;
 export const MIN_RECONNECT_DELAY_MS = 500;
 export const MAX_RECONNECT_DELAY_MS = 15_000;
