@@ -2781,6 +2781,8 @@ components:
           allOf:
           - $ref: '#/components/schemas/LastAccounts'
           nullable: true
+        has_insolvency_history:
+          type: boolean
         has_partial_data:
           type: boolean
           description: Another registrar keeps this body's records.

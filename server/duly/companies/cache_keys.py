@@ -3,7 +3,7 @@
 import hashlib
 
 # Increment when a record's fields change, so that entries of the old shape are not read.
-FORMAT_VERSION = "v1"
+FORMAT_VERSION = "v2"
 
 
 def get_company_prefix(number: str) -> str:

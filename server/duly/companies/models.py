@@ -4,7 +4,7 @@ from django.db import models
 class CacheEntry(models.Model):
     """One register resource, or one page of it, as the JSON that the API returns."""
 
-    # A path such as "v1/company/00000123/officers/1", so that a prefix selects a section.
+    # A path such as "v2/company/00000123/officers/1", so that a prefix selects a section.
     key = models.CharField(primary_key=True, max_length=255)
     body = models.TextField()
     retrieved_at = models.DateTimeField()

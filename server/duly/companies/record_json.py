@@ -1,6 +1,5 @@
 """Converts records (frozen dataclasses) to and from JSON text."""
 
-import dataclasses
 import datetime
 import json
 from functools import cache
@@ -12,10 +11,14 @@ RecordT = TypeVar("RecordT")
 get_field_types = cache(get_type_hints)
 
 
-def encode_record(record: Any) -> str:
-    return json.dumps(
-        dataclasses.asdict(record), default=datetime.date.isoformat, separators=(",", ":")
-    )
+def encode_value(value: object) -> object:
+    """Return a date as text, or a record as its fields."""
+    return value.isoformat() if isinstance(value, datetime.date) else vars(value)
+
+
+def encode_record(record: object) -> str:
+    # `dataclasses.asdict` would copy every value first, which takes several times as long.
+    return json.dumps(record, default=encode_value, separators=(",", ":"))
 
 
 def convert_value(annotation: Any, value: Any) -> Any:

@@ -22,9 +22,8 @@ from duly.companies.risk.report import get_risk_report
 from duly.companies.search import search_companies
 from duly.core.requests import get_client_address, validate_input
 from duly.register.client import RegisterClient
-from duly.register.company_numbers import normalize_company_number
+from duly.register.company_numbers import parse_company_number
 from duly.register.documents import open_document
-from duly.register.errors import CompanyNotFoundError
 from duly.register.quota import Priority
 
 
@@ -32,16 +31,9 @@ def build_reader(request: Request, *, refresh: bool = False) -> CompanyReader:
     return CompanyReader(RegisterClient(Priority.USER, get_client_address(request)), refresh)
 
 
-def parse_number(text: str) -> str:
-    number = normalize_company_number(text)
-    if number is None:
-        raise CompanyNotFoundError("path parameter number is not a company number")
-    return number
-
-
 def require_company(request: Request, text: str) -> str:
     """Return the normalized number once its profile has proved that the company exists."""
-    number = parse_number(text)
+    number = parse_company_number(text)
     build_reader(request).get_profile(number)
     return number
 
@@ -83,7 +75,7 @@ class ProfileView(PublicView):
     def get(self, request: Request, number: str) -> HttpResponse:
         query = validate_input(RefreshQuerySerializer, request.query_params)
         reader = build_reader(request, refresh=query["refresh"])
-        return render_retrieved(reader.get_profile(parse_number(number)))
+        return render_retrieved(reader.get_profile(parse_company_number(number)))
 
 
 class OfficersView(PublicView):
@@ -159,7 +151,7 @@ class RiskIndicatorsView(PublicView):
     def get(self, request: Request, number: str) -> HttpResponse:
         query = validate_input(RefreshQuerySerializer, request.query_params)
         reader = build_reader(request, refresh=query["refresh"])
-        return render_retrieved(get_risk_report(reader, parse_number(number)))
+        return render_retrieved(get_risk_report(reader, parse_company_number(number)))
 
 
 class AppointmentsView(PublicView):
@@ -187,7 +179,7 @@ class DocumentView(PublicView):
     )
     def get(self, request: Request, number: str, filing_id: str) -> HttpResponseBase:
         reader = build_reader(request)
-        document_id = reader.get_document_id(parse_number(number), filing_id)
+        document_id = reader.get_document_id(parse_company_number(number), filing_id)
         document = open_document(document_id, client_address=reader.client.client_address)
         # The response closes `document` when it ends, also if the client disconnects.
         response = StreamingHttpResponse(document, content_type="application/pdf")

@@ -5,7 +5,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from duly.accounts.permissions import get_user
-from duly.companies.views import parse_number
 from duly.core.pagination import CursorPagination
 from duly.core.requests import get_client_address, validate_input
 from duly.monitoring.alerts import mark_alerts_read
@@ -19,6 +18,7 @@ from duly.monitoring.serializers import (
 )
 from duly.monitoring.watches import follow_company, unfollow_company
 from duly.register.client import RegisterClient
+from duly.register.company_numbers import parse_company_number
 from duly.register.quota import Priority
 
 
@@ -38,14 +38,14 @@ class WatchView(APIView):
         """Follow a company. Soon after a removal, this restores the removed watch."""
         watch = follow_company(
             user=get_user(request),
-            number=parse_number(number),
+            number=parse_company_number(number),
             client=RegisterClient(Priority.USER, get_client_address(request)),
         )
         return Response(WatchSerializer(watch).data)
 
     @extend_schema(operation_id="unfollow_company", responses={204: None})
     def delete(self, request: Request, number: str) -> Response:
-        unfollow_company(user=get_user(request), number=parse_number(number))
+        unfollow_company(user=get_user(request), number=parse_company_number(number))
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

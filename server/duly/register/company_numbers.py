@@ -1,5 +1,7 @@
 import re
 
+from duly.register.errors import CompanyNotFoundError
+
 NUMBER_LENGTH = 8
 REGISTER_PREFIXES = (
     "AC|BR|CE|CS|EN|ES|FC|FE|GE|GN|GS|IC|IP|LP|NA|NC|NF|NI|NL|NO|NP|NR|NV|NZ"
@@ -21,3 +23,11 @@ def normalize_company_number(text: str) -> str | None:
     if PREFIXED_NUMBER.fullmatch(candidate) or LETTERED_NUMBER.fullmatch(candidate):
         return candidate
     return None
+
+
+def parse_company_number(text: str) -> str:
+    """Return `text` as a company number, or raise `CompanyNotFoundError`."""
+    number = normalize_company_number(text)
+    if number is None:
+        raise CompanyNotFoundError("text does not have the form of a company number")
+    return number

@@ -53,6 +53,9 @@ ACCOUNT_TYPES = {
     "partial-exemption": "Partly exempt",
     "audit-exemption-subsidiary": "Unaudited subsidiary",
     "filing-exemption-subsidiary": "Exempt subsidiary",
+    # The register's filing keys have these spellings.
+    "audit-exemption-subsiduary": "Unaudited subsidiary",
+    "filing-exemption-subsiduary": "Exempt subsidiary",
 }
 FILING_CATEGORIES = {
     "mortgage": "Charges",

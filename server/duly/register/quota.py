@@ -1,7 +1,6 @@
 """The key's request quota, counted in Redis for all processes and divided into shares."""
 
 import logging
-import math
 import time
 from collections.abc import Mapping
 from enum import StrEnum
@@ -152,8 +151,3 @@ def get_remaining_quota(priority: Priority) -> int:
     window = read_window(priority)
     limits = get_counter_limits(priority)
     return max(0, min(limit - int(window.get(counter, 0)) for counter, limit in limits.items()))
-
-
-def get_seconds_until_reset(priority: Priority) -> int:
-    now = time.time()
-    return math.ceil(read_window(priority).get("reset_at", now) - now)

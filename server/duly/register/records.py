@@ -91,6 +91,8 @@ class CompanyProfile:
     accounts_deadline: Deadline | None
     confirmation_statement_deadline: Deadline | None
     last_accounts: LastAccounts | None
+    # Can be true although the register serves no case.
+    has_insolvency_history: bool
     # Another registrar keeps this body's records, so empty sections prove nothing.
     has_partial_data: bool
 

@@ -11,6 +11,8 @@ from enum import StrEnum
 import httpx
 from django.conf import settings
 
+from duly.register.parsers.fields import read_date
+
 logger = logging.getLogger(__name__)
 
 CONNECT_TIMEOUT_SECONDS = 10
@@ -113,5 +115,5 @@ def parse_event(line: bytes) -> StreamEvent:
         is_deletion=body["event"].get("type") == "deleted",
         status=data.get("company_status") or "",
         status_detail=data.get("company_status_detail") or "",
-        filing_date=date.fromisoformat(data["date"]) if data.get("date") else None,
+        filing_date=read_date(data, "date"),
     )

@@ -128,6 +128,89 @@ def test_members_liquidation_that_became_a_creditors_one_is_insolvent(get_indica
     assert detail == "Creditors’ voluntary liquidation, from 1 Mar 2024"
 
 
+def test_procedure_is_dated_by_a_case_of_its_own_kind(get_indicators, register):
+    cases = [
+        build_case("in-administration", {"administration-started-on": "2002-03-26"}),
+        build_case(
+            "corporate-voluntary-arrangement", {"voluntary-arrangement-started-on": "2004-01-05"}
+        ),
+    ]
+    register.set_status(CLEAN, "administration")
+    register.replace_section(CLEAN, "insolvency_cases", cases)
+
+    detail = get_indicators(CLEAN)["insolvency_procedure"]["detail"]
+
+    assert detail == "Administration, from 26 Mar 2002"
+
+
+def test_solvent_liquidation_does_not_hide_an_insolvent_case(get_indicators, register):
+    cases = [
+        build_case("in-administration", {"administration-started-on": "2021-03-01"}),
+        build_case("members-voluntary-liquidation", {"wound-up-on": "2024-03-01"}),
+    ]
+    register.set_status(CLEAN, "liquidation")
+    register.replace_section(CLEAN, "insolvency_cases", cases)
+
+    detail = get_indicators(CLEAN)["insolvency_history"]["detail"]
+
+    assert detail == "Administration, from 1 Mar 2021"
+
+
+def test_end_date_of_a_case_is_not_given_as_its_start(get_indicators, register):
+    case = build_case("compulsory-liquidation", {"concluded-winding-up-on": "2019-06-03"})
+    register.replace_section(CLEAN, "insolvency_cases", [case])
+
+    assert get_indicators(CLEAN)["insolvency_history"]["detail"] == "Compulsory liquidation"
+
+
+def test_insolvency_history_without_its_cases_is_not_clear(get_indicators, register):
+    register.update_profile(CLEAN, has_insolvency_history=True)
+
+    assert get_indicators(CLEAN)["insolvency_history"]["severity"] == "warning"
+
+
+def test_past_deadline_that_the_register_has_not_marked_is_a_warning(get_indicators, register):
+    accounts = {"next_accounts": {"due_on": get_past_date(5), "overdue": False}}
+    register.update_profile(CLEAN, accounts=accounts)
+
+    indicator = get_indicators(CLEAN)["accounts_overdue"]
+
+    assert (indicator["title"], indicator["severity"]) == ("Accounts may be overdue", "warning")
+
+
+@pytest.mark.parametrize("status", [None, "newly-invented"])
+def test_missing_or_unknown_status_is_not_checked(get_indicators, register, status):
+    register.set_status(CLEAN, status)
+
+    assert get_indicators(CLEAN)["status"]["severity"] == "not_checked"
+
+
+def test_empty_officer_list_leaves_directors_not_checked(get_indicators, register):
+    register.replace_section(CLEAN, "officers", [])
+
+    assert get_indicators(CLEAN)["no_director"]["severity"] == "not_checked"
+
+
+def test_proposed_strike_off_is_dated_by_its_notice(get_indicators, register):
+    register.set_status(CLEAN, "active", "active-proposal-to-strike-off")
+    register.add_filing(CLEAN, "gazette-notice-compulsory", "gazette", "GAZ1", "2026-12-08")
+
+    indicator = get_indicators(CLEAN)["strike_off_proposed"]
+
+    assert indicator["detail"] == "Notice given 8 Dec 2026. It may soon be dissolved"
+    assert indicator["date"] == "2026-12-08"
+
+
+def test_proposed_strike_off_is_not_dated_by_a_notice_that_was_stopped(get_indicators, register):
+    register.set_status(CLEAN, "active", "active-proposal-to-strike-off")
+    register.add_filing(CLEAN, "gazette-notice-compulsory", "gazette", "GAZ1", "2024-02-06")
+    register.add_filing(
+        CLEAN, "gazette-filings-brought-up-to-date", "gazette", "DISS40", "2024-03-02"
+    )
+
+    assert get_indicators(CLEAN)["strike_off_proposed"]["date"] is None
+
+
 def test_two_recent_resignations_are_not_an_indicator(get_indicators, register):
     recent = build_officers(2, "director", resigned_on=get_past_date(30))
     old = build_officers(2, "director", resigned_on=get_past_date(400))

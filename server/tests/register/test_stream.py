@@ -49,6 +49,12 @@ def test_filing_event_names_its_company_and_filing(prefix):
     assert event.filing_date == date(2027, 1, 7)
 
 
+def test_filing_event_with_an_unreadable_date_is_kept():
+    [event] = parse_messages([build_line(data={"date": "Unknown"})])
+
+    assert event.filing_date is None
+
+
 def test_deletion_needs_no_data():
     details = {"timepoint": 1, "published_at": "2027-01-08T09:30:00", "type": "deleted"}
 

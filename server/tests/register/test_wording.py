@@ -85,12 +85,28 @@ def test_serious_status(status_key, detail_key, expected):
             "Small company accounts to 28 Feb 2025",
         ),
         ("legacy", {"description": "Shares issued\\100 at £1"}, "Shares issued, 100 at £1"),
+        (
+            "legacy",
+            {"description": "Office changed from\\1 Mill Lane\\Leeds"},
+            "Office changed from 1 Mill Lane, Leeds",
+        ),
         ("legacy", None, "Filing"),
+        ("register-overseas-company", {}, "Registered as an overseas company"),
+        (
+            "accounts-with-accounts-type-audit-exemption-subsiduary",
+            {},
+            "Unaudited subsidiary accounts",
+        ),
         ("liquidation-voluntary-new-step-with-date", {}, "Voluntary liquidation: New step"),
     ],
 )
 def test_filing_description(key, values, expected):
     assert describe_filing({"description": key, "description_values": values}) == expected
+
+
+@pytest.mark.parametrize(("form", "expected"), [("288b", "Officer resigned"), ("169", "Form 169")])
+def test_old_filing_without_text_is_described_by_its_form(form, expected):
+    assert describe_filing({"description": "legacy", "type": form}) == expected
 
 
 def test_filing_details_list_capital_resolutions_and_annotations():
@@ -140,7 +156,9 @@ def test_nature_of_control(key, expected):
         ("England And Wales", "431207", "00431207"),
         ("Scotland", "Sc095000", "SC095000"),
         ("Scotland", "95000", "SC095000"),
+        ("United Kingdom (Scotland)", "95000", "SC095000"),
         ("Jersey", "431207", None),
+        ("Jersey, UK", "431207", None),
         ("New South Wales", "431207", None),
         ("England", "n/a", None),
         (None, "431207", None),
@@ -150,6 +168,24 @@ def test_only_a_uk_corporate_owner_has_a_company_number(country, number, expecte
     identification = {"country_registered": country, "registration_number": number}
 
     assert read_uk_company_number(identification) == expected
+
+
+@pytest.mark.parametrize(
+    ("country", "register_name"),
+    [
+        ("England", "Charity Commission"),
+        ("United Kingdom", "Fca Mutuals Public Register"),
+        (None, "Companies House Gibraltar"),
+    ],
+)
+def test_number_from_another_register_is_not_a_company_number(country, register_name):
+    identification = {
+        "country_registered": country,
+        "place_registered": register_name,
+        "registration_number": "1089464",
+    }
+
+    assert read_uk_company_number(identification) is None
 
 
 def test_sic_list_has_the_731_current_codes():

@@ -2,16 +2,48 @@
 
 import datetime
 from collections.abc import Iterator
+from dataclasses import dataclass
 
 from dateutil.relativedelta import relativedelta
 
 from duly.companies.filing_categories import FilingCategory
-from duly.companies.risk.records import RiskIndicator
+from duly.companies.risk.records import RiskIndicator, Severity, build_not_checked
 from duly.register.formatting import format_count, format_date
 from duly.register.records import CompanyProfile, Deadline
-from duly.register.statuses import CLOSED_STATUSES, STRIKE_OFF_DETAIL
+from duly.register.statuses import (
+    CLOSED_STATUSES,
+    INSOLVENCY_STATUSES,
+    LIVE_STATUSES,
+    STRIKE_OFF_DETAIL,
+)
 
 CLOSED_TITLES = {"dissolved": "Company is dissolved", "removed": "Removed from the register"}
+
+
+@dataclass(frozen=True)
+class DeadlineRule:
+    key: str
+    severity: Severity
+    title: str
+    # For a date that has passed although the register does not mark it as overdue.
+    unconfirmed_title: str
+    filing_category: FilingCategory
+
+
+ACCOUNTS_RULE = DeadlineRule(
+    key="accounts_overdue",
+    severity="critical",
+    title="Accounts are overdue",
+    unconfirmed_title="Accounts may be overdue",
+    filing_category="accounts",
+)
+STATEMENT_RULE = DeadlineRule(
+    key="confirmation_overdue",
+    severity="warning",
+    title="Confirmation statement is overdue",
+    unconfirmed_title="Confirmation statement may be overdue",
+    filing_category="confirmation",
+)
 
 
 def is_within_last_year(date: datetime.date, today: datetime.date) -> bool:
@@ -29,40 +61,34 @@ def check_status(profile: CompanyProfile) -> Iterator[RiskIndicator]:
             section="filings",
             date=ceased_on,
         )
-    elif profile.status_detail_key == STRIKE_OFF_DETAIL:
-        yield RiskIndicator(
-            key="strike_off_proposed",
-            severity="critical",
-            title="Proposal to strike off",
-            detail="It may soon be dissolved",
-            section="filings",
-            filing_category="insolvency",
-        )
+    elif not (
+        profile.status_key in LIVE_STATUSES | INSOLVENCY_STATUSES or profile.has_partial_data
+    ):
+        yield build_not_checked("status", "Status", "overview", profile.status.label)
 
 
-def build_overdue(
-    key: str, title: str, category: FilingCategory, deadline: Deadline, today: datetime.date
-) -> RiskIndicator:
-    overdue_days = (today - deadline.due_on).days
-    delay = f", {format_count(overdue_days, 'day')} ago" if overdue_days > 0 else ""
-    return RiskIndicator(
-        key=key,
-        severity="critical" if category == "accounts" else "warning",
-        title=title,
-        detail=f"Due {format_date(deadline.due_on)}{delay}",
-        section="filings",
-        date=deadline.due_on,
-        filing_category=category,
+def is_facing_strike_off(profile: CompanyProfile) -> bool:
+    return (
+        profile.status_key not in CLOSED_STATUSES and profile.status_detail_key == STRIKE_OFF_DETAIL
     )
 
 
-def check_deadlines(profile: CompanyProfile, today: datetime.date) -> Iterator[RiskIndicator]:
-    accounts, statement = profile.accounts_deadline, profile.confirmation_statement_deadline
-    if accounts and accounts.is_overdue:
-        yield build_overdue("accounts_overdue", "Accounts are overdue", "accounts", accounts, today)
-    if statement and statement.is_overdue:
-        title = "Confirmation statement is overdue"
-        yield build_overdue("confirmation_overdue", title, "confirmation", statement, today)
+def check_deadline(
+    rule: DeadlineRule, deadline: Deadline | None, today: datetime.date
+) -> Iterator[RiskIndicator]:
+    if deadline is None or not (deadline.is_overdue or deadline.due_on < today):
+        return
+    overdue_days = (today - deadline.due_on).days
+    delay = f", {format_count(overdue_days, 'day')} ago" if overdue_days > 0 else ""
+    yield RiskIndicator(
+        key=rule.key,
+        severity=rule.severity if deadline.is_overdue else "warning",
+        title=rule.title if deadline.is_overdue else rule.unconfirmed_title,
+        detail=f"Due {format_date(deadline.due_on)}{delay}",
+        section="filings",
+        date=deadline.due_on,
+        filing_category=rule.filing_category,
+    )
 
 
 def check_registered_office(profile: CompanyProfile) -> Iterator[RiskIndicator]:
@@ -120,7 +146,8 @@ def check_recent_events(profile: CompanyProfile, today: datetime.date) -> Iterat
 
 def check_profile(profile: CompanyProfile, today: datetime.date) -> Iterator[RiskIndicator]:
     yield from check_status(profile)
-    yield from check_deadlines(profile, today)
+    yield from check_deadline(ACCOUNTS_RULE, profile.accounts_deadline, today)
+    yield from check_deadline(STATEMENT_RULE, profile.confirmation_statement_deadline, today)
     yield from check_registered_office(profile)
     yield from check_dormancy(profile)
     yield from check_recent_events(profile, today)

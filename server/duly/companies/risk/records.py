@@ -8,6 +8,8 @@ from duly.companies.filing_categories import FilingCategory
 Severity = Literal["critical", "warning", "not_checked", "notice", "clear"]
 Section = Literal["overview", "officers", "filings", "charges", "insolvency"]
 
+LOAD_FAILED = "The register didn’t answer. Refresh to try again."
+
 
 @dataclass(frozen=True)
 class RiskIndicator:

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from typing import Any, TypeVar, get_args
 
 from django.utils import timezone
@@ -9,7 +10,8 @@ from django.utils import timezone
 from duly.companies.cache import Retrieved, wrap_record
 from duly.companies.reader import CompanyReader
 from duly.companies.risk import section_rules
-from duly.companies.risk.profile_rules import check_profile
+from duly.companies.risk.insolvency_rules import check_insolvency
+from duly.companies.risk.profile_rules import check_profile, is_facing_strike_off
 from duly.companies.risk.records import RiskIndicator, RiskReport, Severity, build_not_checked
 from duly.core.database import release_connection
 from duly.register.errors import RegisterError
@@ -70,6 +72,7 @@ def build_report(indicators: list[RiskIndicator]) -> RiskReport:
 def get_risk_report(reader: CompanyReader, number: str) -> Retrieved[RiskReport]:
     """Return the company's indicators, dated by the oldest data that they rest on."""
     retrieved_profile = reader.get_profile(number)
+    profile, today = retrieved_profile.record, timezone.localdate()
     release_connection()
     loader = SectionLoader(reader, number)
     with ThreadPoolExecutor() as executor:
@@ -78,10 +81,14 @@ def get_risk_report(reader: CompanyReader, number: str) -> Retrieved[RiskReport]
         control_pages = executor.submit(loader.load_control_pages)
         officers, resignations = loader.load_officers()
 
-    profile, today = retrieved_profile.record, timezone.localdate()
+    strike_off = []
+    if is_facing_strike_off(profile):
+        notices = loader.load(partial(reader.get_filings, category="insolvency"))
+        strike_off.append(section_rules.build_strike_off(notices))
     indicators = [
         *section_rules.check_sanctions(control_pages.result()),
-        *section_rules.check_insolvency(profile, insolvency.result()),
+        *check_insolvency(profile, insolvency.result()),
+        *strike_off,
         *check_profile(profile, today),
         *section_rules.check_directors(profile, officers),
         *section_rules.check_resignations(resignations, today),

@@ -4,86 +4,38 @@ import datetime
 from collections.abc import Iterator
 
 from duly.companies.risk.profile_rules import is_within_last_year
-from duly.companies.risk.records import RiskIndicator, build_not_checked
+from duly.companies.risk.records import LOAD_FAILED, RiskIndicator, build_not_checked
 from duly.register.formatting import format_count, format_date
-from duly.register.records import (
-    ChargePage,
-    CompanyProfile,
-    ControlPage,
-    InsolvencyCase,
-    InsolvencyPage,
-    OfficerPage,
-)
-from duly.register.statuses import CLOSED_STATUSES, INSOLVENCY_STATUSES
+from duly.register.records import ChargePage, CompanyProfile, ControlPage, FilingPage, OfficerPage
+from duly.register.statuses import CLOSED_STATUSES
 
-LOAD_FAILED = "The register didn’t answer. Refresh to try again."
 LIST_TOO_LONG = "The list is too long to check in full."
 RESIGNATION_THRESHOLD = 3
 # Partnerships, overseas entities and other bodies need no director.
 TYPES_WITH_DIRECTORS = ("ltd", "plc", "old-public-company", "private-")
-PROCEDURE_TITLES = {
-    "voluntary-arrangement": "In a voluntary arrangement with creditors",
-    "insolvency-proceedings": "In insolvency proceedings",
-}
+STRIKE_OFF_NOTICE_FORM = "GAZ1"
+# Part of each form that suspends a strike-off and leaves its notice standing.
+STRIKE_OFF_SUSPENSION_FORM = "SOAS"
 
 
-def get_start_date(case: InsolvencyCase) -> datetime.date | None:
-    return case.dates[0].date if case.dates else None
-
-
-def describe_case(case: InsolvencyCase) -> str:
-    started_on = get_start_date(case)
-    return case.type.label + (f", from {format_date(started_on)}" if started_on else "")
-
-
-def build_procedure(status_key: str, cases: list[InsolvencyCase]) -> RiskIndicator:
-    liquidations = [case for case in cases if case.type.key.endswith("-liquidation")]
-    # A members' liquidation that runs out of money gains a second, creditors' case.
-    insolvent_liquidations = [case for case in liquidations if not case.is_solvent]
-    if status_key == "liquidation" and liquidations and not insolvent_liquidations:
-        return RiskIndicator(
-            key="solvent_liquidation",
-            severity="warning",
-            title="Closing down while solvent",
-            detail=describe_case(liquidations[0]),
-            section="insolvency",
-            date=get_start_date(liquidations[0]),
-        )
-    evidence = (insolvent_liquidations if status_key == "liquidation" else []) or cases
+def build_strike_off(filings: FilingPage | None) -> RiskIndicator:
+    """`filings` is the first page of the insolvency category, which holds strike-off notices."""
+    items = filings.items if filings else []
+    latest = next(
+        (item for item in items if STRIKE_OFF_SUSPENSION_FORM not in (item.form_type or "")), None
+    )
+    is_notice = latest and (latest.form_type or "").startswith(STRIKE_OFF_NOTICE_FORM)
+    notified_on = latest.date if latest and is_notice else None
+    notice = f"Notice given {format_date(notified_on)}. " if notified_on else ""
     return RiskIndicator(
-        key="insolvency_procedure",
+        key="strike_off_proposed",
         severity="critical",
-        title=PROCEDURE_TITLES.get(status_key, f"In {status_key}"),
-        detail=describe_case(evidence[0]) if evidence else "No case details are available",
-        section="insolvency",
-        date=get_start_date(evidence[0]) if evidence else None,
+        title="Proposal to strike off",
+        detail=f"{notice}It may soon be dissolved",
+        section="filings",
+        date=notified_on,
+        filing_category="insolvency",
     )
-
-
-def build_history(cases: list[InsolvencyCase]) -> RiskIndicator:
-    if not cases:
-        title = "No insolvency history"
-        return RiskIndicator("insolvency_history", "clear", title, "None on record", "insolvency")
-    case = next((case for case in cases if not case.is_solvent), cases[0])
-    return RiskIndicator(
-        key="insolvency_history",
-        severity="notice" if case.is_solvent else "warning",
-        title="Past solvent liquidation" if case.is_solvent else "Has an insolvency history",
-        detail=describe_case(case),
-        section="insolvency",
-        date=get_start_date(case),
-    )
-
-
-def check_insolvency(
-    profile: CompanyProfile, insolvency: InsolvencyPage | None
-) -> Iterator[RiskIndicator]:
-    if insolvency is None:
-        yield build_not_checked("insolvency_history", "Insolvency cases", "insolvency", LOAD_FAILED)
-    if profile.status_key in INSOLVENCY_STATUSES:
-        yield build_procedure(profile.status_key, insolvency.items if insolvency else [])
-    elif insolvency and (insolvency.items or not profile.has_partial_data):
-        yield build_history(insolvency.items)
 
 
 def check_directors(
@@ -94,6 +46,10 @@ def check_directors(
         return
     if officers is None:
         yield build_not_checked("no_director", "Directors", "officers", LOAD_FAILED)
+        return
+    if not officers.items:
+        # Every company has had a director, so the list is missing.
+        yield build_not_checked("no_director", "Directors", "officers", "No officers are listed.")
         return
     directors = [officer for officer in officers.items if officer.role.key.endswith("director")]
     if any(director.is_current for director in directors):

@@ -104,6 +104,7 @@ def parse_profile(body: Json) -> CompanyProfile:
         accounts_deadline=None if is_closed else parse_accounts_deadline(body, last_accounts),
         confirmation_statement_deadline=None if is_closed else parse_statement_deadline(body),
         last_accounts=last_accounts,
+        has_insolvency_history=bool(body.get("has_insolvency_history")),
         has_partial_data=(
             "partial_data_available" in body or number.startswith(PARTIAL_DATA_PREFIXES)
         ),

@@ -10,20 +10,37 @@ UK_LOCATION = re.compile(
     r"|northern ireland|companies house)\b",
     re.IGNORECASE,
 )
+# These issue numbers of the same form, and filers often name the UK beside them.
+OTHER_REGISTER = re.compile(
+    r"charit|mutual|\bfca\b|financial conduct|gibraltar|guernsey|jersey|isle of man",
+    re.IGNORECASE,
+)
 # A number without a prefix is English or Welsh, so a bare Scottish one names another company.
-PREFIXED_JURISDICTION = re.compile(r"\s*(scotland|northern ireland)\s*", re.IGNORECASE)
 JURISDICTION_PREFIXES = {"scotland": "SC", "northern ireland": "NI"}
+# The full name of the state contains "Northern Ireland".
+UNPREFIXED_JURISDICTION = re.compile(r"england|wales|great britain and")
+
+
+def get_jurisdiction_prefix(location: str) -> str | None:
+    location = location.lower()
+    if UNPREFIXED_JURISDICTION.search(location):
+        return None
+    return next(
+        (prefix for name, prefix in JURISDICTION_PREFIXES.items() if name in location), None
+    )
 
 
 def read_uk_company_number(identification: Json) -> str | None:
     """Return the owner's number if it is on the UK register. The fields are filers' free text."""
-    location = identification.get("country_registered") or identification.get("place_registered")
+    country = identification.get("country_registered") or ""
+    register_name = identification.get("place_registered") or ""
+    location = f"{country} {register_name}"
     number = normalize_company_number(identification.get("registration_number") or "")
-    if not (number and location and UK_LOCATION.search(location)):
+    is_uk = UK_LOCATION.search(country or register_name) and not OTHER_REGISTER.search(location)
+    if not (number and is_uk):
         return None
-    jurisdiction = PREFIXED_JURISDICTION.fullmatch(location)
-    if jurisdiction and number.isdigit():
-        prefix = JURISDICTION_PREFIXES[jurisdiction[1].lower()]
+    prefix = get_jurisdiction_prefix(location)
+    if prefix and number.isdigit():
         return prefix + number[2:] if number.startswith("00") else None
     return number
 
