@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import date
 
 from duly.monitoring.models import ChangeKind, ProfileSection, Severity
-from duly.monitoring.observations import Observation, get_recent_cutoff
+from duly.monitoring.observations import Observation
+from duly.monitoring.snapshot_building import get_recent_cutoff
 from duly.monitoring.snapshots import Snapshot
 from duly.register.formatting import humanize_key
 from duly.register.records import CompanyProfile, Filing, Officer
@@ -67,7 +68,9 @@ def is_past_appointment(snapshot: Snapshot, officer: Officer) -> bool:
 def detect_status_change(snapshot: Snapshot, profile: CompanyProfile) -> Iterator[Change]:
     previous = (snapshot.status, snapshot.status_detail)
     current = (profile.status_key, profile.status_detail_key)
-    if profile.status_key and format_status(*previous) != format_status(*current):
+    # A missing status is unknown, so the first known one is reported only if it is serious.
+    is_comparable = profile.status_key and (snapshot.status or is_serious_status(*current))
+    if is_comparable and format_status(*previous) != format_status(*current):
         yield describe_status_change(previous, current)
 
 

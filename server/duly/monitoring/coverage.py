@@ -45,6 +45,10 @@ def get_last_checked_at(
     checked_at = company.checked_at
     if checked_at is None or coverage is None:
         return checked_at
-    if checked_at < coverage.start or company.poll_retry_count > 0:
+    # A repeated poll's due time is no longer the time of the event that triggered it.
+    is_repeating = company.poll_retry_count > 0 or (
+        company.poll_due_at is not None and company.is_last_poll_failed
+    )
+    if checked_at < coverage.start or is_repeating:
         return checked_at
     return max(checked_at, min(coverage.end, company.poll_due_at or coverage.end))

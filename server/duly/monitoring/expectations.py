@@ -5,16 +5,18 @@ that leaves an expectation unmet is repeated.
 """
 
 import re
+from collections.abc import Iterable
 
 from duly.monitoring.changes import Change
 from duly.monitoring.models import ChangeKind
 from duly.monitoring.snapshots import Snapshot
 from duly.register.records import Filing
 
-OFFICER_CHANGE = "officer-change"
-OFFICER_KINDS = {ChangeKind.OFFICER_APPOINTED, ChangeKind.OFFICER_RESIGNED}
-# Forms that appoint or terminate an officer: AP01, TM02, LLAP01, OSTM01 and the like.
-OFFICER_FORM_PATTERN = re.compile(r"(LL|OS)?(AP|TM)\d")
+# Forms such as AP01, TM02, LLAP01 and OSTM01, by the change that each announces.
+OFFICER_FORM_PATTERNS = {
+    ChangeKind.OFFICER_APPOINTED: re.compile(r"(LL|OS)?AP\d"),
+    ChangeKind.OFFICER_RESIGNED: re.compile(r"(LL|OS)?TM\d"),
+}
 
 
 def build_filing_expectation(filing_id: str) -> str:
@@ -25,16 +27,27 @@ def build_status_expectation(status: str, status_detail: str) -> str:
     return f"status:{status}:{status_detail}"
 
 
-def get_implied_expectations(filings: list[Filing], changes: list[Change]) -> set[str]:
-    """Return what the new ones among `filings` announce."""
+def build_officer_expectations(filings: list[Filing], changes: list[Change]) -> set[str]:
+    """Return one expectation for each officer form among the new ones of `filings`."""
     changed_ids = {change.subject_id for change in changes}
-    new_forms = [filing.form_type or "" for filing in filings if filing.id in changed_ids]
-    return {OFFICER_CHANGE for form in new_forms if OFFICER_FORM_PATTERN.match(form)}
-
-
-def get_met_expectations(snapshot: Snapshot, changes: list[Change]) -> set[str]:
     return {
-        build_status_expectation(snapshot.status, snapshot.status_detail),
-        *(build_filing_expectation(filing_id) for filing_id in snapshot.filing_ids),
-        *(OFFICER_CHANGE for change in changes if change.kind in OFFICER_KINDS),
+        f"{kind}:{filing.id}"
+        for filing in filings
+        for kind, pattern in OFFICER_FORM_PATTERNS.items()
+        if filing.id in changed_ids and pattern.match(filing.form_type or "")
     }
+
+
+def get_unmet_expectations(
+    expectations: Iterable[str], snapshot: Snapshot, changes: list[Change]
+) -> list[str]:
+    """A form does not identify its appointment, so an officer change meets any one of its kind."""
+    unmet = set(expectations) - {
+        build_status_expectation(snapshot.status, snapshot.status_detail),
+        *map(build_filing_expectation, snapshot.filing_ids),
+    }
+    for kind in OFFICER_FORM_PATTERNS:
+        announced = sorted(key for key in unmet if key.startswith(f"{kind}:"))
+        change_count = sum(change.kind == kind for change in changes)
+        unmet -= set(announced[:change_count])
+    return sorted(unmet)

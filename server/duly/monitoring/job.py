@@ -6,6 +6,9 @@ import time
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
+from datetime import timedelta
+
+from django.utils import timezone
 
 from duly.monitoring import schedule
 from duly.monitoring.coverage import is_stream_healthy
@@ -38,6 +41,13 @@ class PassReport:
 def start_monitoring_run() -> None:
     schedule.start_run()
     purge_removed_watches()
+
+
+def start_missed_run(*, max_age: timedelta) -> None:
+    """Start a run unless one has started within `max_age`."""
+    run_start = schedule.get_run_start()
+    if run_start is None or timezone.now() - run_start > max_age:
+        start_monitoring_run()
 
 
 def run_monitoring_pass() -> PassReport:

@@ -87,6 +87,10 @@ class WatchedCompany(models.Model):
         return describe_status(self.status, self.status_detail) if self.status else None
 
     @property
+    def is_last_poll_failed(self) -> bool:
+        return self.polled_at is not None and self.polled_at != self.checked_at
+
+    @property
     def needs_attention(self) -> bool:
         return is_serious_status(self.status, self.status_detail)
 

@@ -1,21 +1,19 @@
 """Reads a company from the register in as few requests as its snapshot allows."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 
 from django.utils import timezone
 
 from duly.monitoring.snapshots import OfficerCounts, Snapshot
 from duly.register.client import RegisterClient
+from duly.register.errors import RegisterUnavailableError
 from duly.register.records import CompanyProfile, Filing, Officer
 
 # The profile, the first page of officers and the first page of filings.
 MIN_REQUESTS_PER_POLL = 3
 MAX_FILING_PAGES = 10
 OFFICER_SCAN_INTERVAL = timedelta(days=1)
-# A list that was empty at the baseline may have been missing, not empty. Of the records that
-# appear in it later, those older than this are past history.
-RECENT_PERIOD = timedelta(days=60)
 
 
 @dataclass(frozen=True)
@@ -63,6 +61,12 @@ def fetch_officers(
     officers = list(page.items)
     while page.next_page:
         page = client.fetch_officers(number, page.next_page)
+        if page.total_count != counts.total:
+            # Officers that a baseline skipped would later pass for new appointments.
+            raise RegisterUnavailableError(
+                f"officer total of company {number} changed from {counts.total} "
+                f"to {page.total_count} between pages"
+            )
         officers += page.items
     return officers, counts, now
 
@@ -86,39 +90,3 @@ def needs_older_filings(filings: list[Filing], snapshot: Snapshot | None) -> boo
         # The oldest date becomes the cutoff, which must not hide filings of the newest date.
         return oldest.date == filings[0].date
     return snapshot.is_new_filing(oldest.id, oldest.date)
-
-
-def get_recent_cutoff() -> date:
-    return timezone.localdate() - RECENT_PERIOD
-
-
-def get_baseline_cutoff(observation: Observation) -> date | None:
-    if not observation.filings:
-        return get_recent_cutoff()
-    return observation.filings[-1].date if observation.has_older_filings else None
-
-
-def build_snapshot(observation: Observation, previous: Snapshot | None) -> Snapshot:
-    """Return `previous` with `observation` merged in, or a baseline if `previous` is None."""
-    status, status_detail = observation.profile.status_key, observation.profile.status_detail_key
-    filing_ids = {filing.id for filing in observation.filings}
-    appointment_ids = {officer.appointment_id for officer in observation.officers}
-    resigned_ids = {
-        officer.appointment_id for officer in observation.officers if officer.resigned_on
-    }
-    if previous:
-        filing_ids |= previous.filing_ids
-        appointment_ids |= previous.appointment_ids
-        resigned_ids |= previous.resigned_appointment_ids
-        if not status:
-            status, status_detail = previous.status, previous.status_detail
-    return Snapshot(
-        status=status,
-        status_detail=status_detail,
-        filing_ids=frozenset(filing_ids),
-        filing_cutoff=previous.filing_cutoff if previous else get_baseline_cutoff(observation),
-        appointment_ids=frozenset(appointment_ids),
-        resigned_appointment_ids=frozenset(resigned_ids),
-        officer_counts=observation.officer_counts,
-        officers_scanned_at=observation.officers_scanned_at,
-    )

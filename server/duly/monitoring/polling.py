@@ -12,9 +12,10 @@ from duly.companies.services import invalidate_company
 from duly.monitoring import schedule
 from duly.monitoring.alerts import record_changes
 from duly.monitoring.changes import detect_changes
-from duly.monitoring.expectations import get_implied_expectations, get_met_expectations
+from duly.monitoring.expectations import build_officer_expectations, get_unmet_expectations
 from duly.monitoring.models import WatchedCompany
-from duly.monitoring.observations import Observation, build_snapshot, fetch_observation
+from duly.monitoring.observations import Observation, fetch_observation
+from duly.monitoring.snapshot_building import build_snapshot
 from duly.monitoring.snapshots import get_snapshot
 from duly.register.client import RegisterClient
 from duly.register.errors import CompanyNotFoundError, RegisterBusyError, RegisterError
@@ -40,7 +41,7 @@ def poll_company(*, claimed: WatchedCompany, client: RegisterClient) -> PollOutc
     except RegisterBusyError:
         schedule.release_company(claimed)
         return PollOutcome.BUSY
-    except RegisterError as error:
+    except (RegisterError, CompanyNotFoundError) as error:
         logger.warning("poll failed", extra={"company": claimed.number, "error": str(error)})
     except Exception:
         # One company's unexpected record must not stop the polling of the others.
@@ -49,10 +50,13 @@ def poll_company(*, claimed: WatchedCompany, client: RegisterClient) -> PollOutc
 
 
 def observe_company(company: WatchedCompany, client: RegisterClient) -> Observation | None:
-    """Return None if the register does not list `company`, as just after its incorporation."""
+    """Return None if the register has yet to list `company`, as just after its incorporation."""
+    snapshot = get_snapshot(company)
     try:
-        return fetch_observation(client, company.number, get_snapshot(company))
+        return fetch_observation(client, company.number, snapshot)
     except CompanyNotFoundError:
+        if snapshot:
+            raise
         return None
 
 
@@ -106,9 +110,15 @@ def apply_observation(company: WatchedCompany, observation: Observation) -> None
     if changes:
         events = record_changes(company=company, changes=changes)
         company.last_changed_at = events[-1].detected_at
+    # A baseline records no change, but can be newer than the cached profile that was followed.
+    previous_status = (company.status, company.status_detail)
+    if changes or previous_status != (snapshot.status, snapshot.status_detail):
         invalidate_company(company_number=company.number)
-    expected = {*company.expectations, *get_implied_expectations(observation.filings, changes)}
-    company.expectations = sorted(expected - get_met_expectations(snapshot, changes))
+    expectations = {
+        *company.expectations,
+        *build_officer_expectations(observation.filings, changes),
+    }
+    company.expectations = get_unmet_expectations(expectations, snapshot, changes)
     company.status = snapshot.status
     company.status_detail = snapshot.status_detail
     company.snapshot = snapshot.serialize()

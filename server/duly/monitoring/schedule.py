@@ -94,6 +94,9 @@ def schedule_retry(company: WatchedCompany) -> None:
 
 def schedule_recheck(company: WatchedCompany) -> None:
     """Update `company` after a successful poll: due again only if the register was behind."""
+    if company.is_last_poll_failed:
+        # The count is then one of failures, which showed nothing about the register's delay.
+        company.poll_retry_count = 0
     is_register_behind = bool(company.expectations) or company.snapshot is None
     if is_register_behind and company.poll_retry_count < len(RECHECK_DELAYS):
         company.poll_due_at = timezone.now() + RECHECK_DELAYS[company.poll_retry_count]

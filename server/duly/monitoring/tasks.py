@@ -1,12 +1,22 @@
+from datetime import timedelta
+
 from celery import shared_task
+from django.conf import settings
 
 from duly.core.background import enqueue_on_commit
-from duly.monitoring.job import get_periodic_priority, poll_companies, start_monitoring_run
+from duly.monitoring.job import (
+    get_periodic_priority,
+    poll_companies,
+    start_missed_run,
+    start_monitoring_run,
+)
 from duly.monitoring.polling import PollOutcome
 from duly.monitoring.pushes import send_due_pushes
 
 # A task then gives up its worker, so that polls, pushes and other apps' tasks take turns.
 TIME_LIMIT_SECONDS = 10
+# How late `run_monitoring` may be before it counts as missed.
+RUN_GRACE_PERIOD = timedelta(minutes=1)
 
 
 @shared_task
@@ -17,6 +27,9 @@ def run_monitoring() -> None:
 
 @shared_task
 def poll_due_companies() -> None:
+    # Beat waits a whole interval after it starts, and drops a task that Redis could not take.
+    run_interval = timedelta(seconds=settings.TASK_INTERVAL_SECONDS[run_monitoring.name])
+    start_missed_run(max_age=run_interval + RUN_GRACE_PERIOD)
     for outcome in poll_companies(
         periodic_priority=get_periodic_priority(), time_limit_seconds=TIME_LIMIT_SECONDS
     ):

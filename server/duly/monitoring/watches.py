@@ -95,7 +95,7 @@ def add_watch(*, user: User, new_company: WatchedCompany) -> Watch:
 
 def request_baseline(company: WatchedCompany) -> None:
     """Drop any snapshot left by former watchers: the changes since then are past history."""
-    company.snapshot = company.checked_at = company.lease_expires_at = None
+    company.snapshot = company.checked_at = company.polled_at = company.lease_expires_at = None
     company.snapshot_version = uuid.uuid4()
     company.expectations = []
     company.save()

@@ -4,6 +4,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from duly.monitoring.job import poll_companies
 from duly.monitoring.models import ChangeEvent, StreamCheckpoint, WatchedCompany
 from duly.monitoring.watches import follow_company
 from duly.register.client import RegisterClient
@@ -25,6 +26,11 @@ CLIENT = RegisterClient(Priority.USER)
 def follow(user, *numbers):
     for number in numbers:
         follow_company(user=user, number=number, client=CLIENT)
+
+
+def run_due_polls():
+    """Poll what is already due. Unlike the periodic task, this never starts a run."""
+    list(poll_companies(periodic_priority=Priority.MONITORING))
 
 
 def get_company(number=BAKERY):

@@ -221,6 +221,17 @@ def test_redundant_or_missing_status_gives_no_event(follower, register, status, 
     assert get_event_kinds() == []
 
 
+@pytest.mark.parametrize(("status", "event_count"), [("active", 0), ("dissolved", 1)])
+def test_first_known_status_gives_an_event_only_if_serious(user, register, status, event_count):
+    register.set_status(BAKERY, None)
+    follow(user, BAKERY)
+    register.set_status(BAKERY, status)
+
+    run_monitoring_pass()
+
+    assert get_event_kinds() == ["status_change"] * event_count
+
+
 def test_repeat_of_an_earlier_status_change_is_a_new_event(follower, register):
     for status in ["liquidation", "active", "liquidation"]:
         register.set_status(BAKERY, status)

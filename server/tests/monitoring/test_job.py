@@ -23,6 +23,7 @@ from tests.monitoring.support import (
     get_company,
     get_event_kinds,
     get_polled_numbers,
+    run_due_polls,
 )
 from tests.processes import find_free_port
 from tests.support import run_concurrently
@@ -93,10 +94,10 @@ def test_failed_triggered_poll_is_retried_without_a_run(follower, register, cloc
     register.add_filing(BAKERY)
     schedule.trigger_poll(get_company())
     register.fail_requests("*/officers", 502, count=1)
-    tasks.poll_due_companies()
+    run_due_polls()
 
     clock.shift(schedule.RETRY_DELAYS[0])
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_event_kinds() == ["new_filing"]
 
@@ -146,7 +147,7 @@ def test_trigger_during_a_poll_causes_another_poll(follower, register):
     schedule.trigger_poll(get_company())
     polling.store_success(claimed, observation, timezone.now())
 
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_event_kinds() == ["officer_appointed"]
 
@@ -176,7 +177,7 @@ def test_poll_refused_by_the_register_stays_due(follower, register, settings):
     register.fail_requests("*/officers", 429, count=1)
     run_monitoring_pass()
 
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_event_kinds() == ["officer_appointed"]
 
@@ -190,23 +191,25 @@ def test_periodic_task_finds_and_pushes_a_change(follower, register, push_sender
     assert len(push_sender.get_pushes()) == 1
 
 
-def test_officer_form_without_its_officer_is_checked_again(follower, register, clock):
-    register.add_filing(BAKERY, "appoint-person-director-company", "officers", "AP01")
-    run_monitoring_pass()
-    register.add_officer(BAKERY)
+def test_first_sweep_starts_a_run(follower, register):
+    register.add_filing(BAKERY)
 
-    clock.shift(schedule.RECHECK_DELAYS[0])
     tasks.poll_due_companies()
 
-    assert get_event_kinds() == ["new_filing", "officer_appointed"]
+    assert get_event_kinds() == ["new_filing"]
 
 
-def test_officer_form_with_its_officer_needs_no_recheck(follower, register):
-    register.add_officer(BAKERY, with_filing=True)
-
+@pytest.mark.parametrize(("minute_count", "expected_kinds"), [(14, []), (17, ["new_filing"])])
+def test_sweep_starts_a_run_only_if_one_was_missed(
+    follower, register, clock, minute_count, expected_kinds
+):
     run_monitoring_pass()
+    register.add_filing(BAKERY)
+    clock.shift(timedelta(minutes=minute_count))
 
-    assert get_company().poll_due_at is None
+    tasks.poll_due_companies()
+
+    assert get_event_kinds() == expected_kinds
 
 
 @pytest.mark.parametrize(

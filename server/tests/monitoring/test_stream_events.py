@@ -4,7 +4,7 @@ import pytest
 from django.db import OperationalError
 from django.utils import timezone
 
-from duly.monitoring import schedule, stream_events, tasks
+from duly.monitoring import schedule, stream_events
 from duly.monitoring.coverage import is_stream_healthy
 from duly.monitoring.models import StreamCheckpoint
 from duly.monitoring.stream_events import StreamProcessor
@@ -18,6 +18,7 @@ from tests.monitoring.support import (
     get_company,
     get_event_kinds,
     get_polled_numbers,
+    run_due_polls,
 )
 
 
@@ -66,7 +67,7 @@ def test_burst_of_events_makes_one_poll(follower, register):
     events = [build_event(resource_id=register.add_filing(BAKERY)) for _ in range(5)]
     process_messages(Stream.FILINGS, *events)
 
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_polled_numbers(register) == [BAKERY]
     assert get_event_kinds() == ["new_filing"] * 5
@@ -110,22 +111,22 @@ def test_filing_resent_with_its_document_refreshes_the_cached_list(user, user_cl
 
 def test_filing_is_found_when_the_rest_api_catches_up(follower, register, clock):
     process_messages(Stream.FILINGS, build_event(resource_id="tx-1"))
-    tasks.poll_due_companies()
+    run_due_polls()
     register.add_filing(BAKERY, transaction_id="tx-1")
 
     clock.shift(schedule.RECHECK_DELAYS[0])
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_event_kinds() == ["new_filing"]
 
 
 def test_status_is_found_when_the_rest_api_catches_up(follower, register, clock):
     process_messages(Stream.COMPANIES, build_event(status="liquidation"))
-    tasks.poll_due_companies()
+    run_due_polls()
     register.set_status(BAKERY, "liquidation")
 
     clock.shift(schedule.RECHECK_DELAYS[0])
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_event_kinds() == ["status_change"]
 
@@ -133,7 +134,7 @@ def test_status_is_found_when_the_rest_api_catches_up(follower, register, clock)
 def test_company_event_without_a_change_is_polled_once(follower):
     process_messages(Stream.COMPANIES, build_event(status="active"))
 
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_company().poll_due_at is None
 
@@ -142,7 +143,7 @@ def test_rechecks_end_if_the_filing_never_appears(follower, register, clock):
     process_messages(Stream.FILINGS, build_event())
 
     for _ in range(10):
-        tasks.poll_due_companies()
+        run_due_polls()
         clock.shift(timedelta(hours=1))
 
     assert len(get_polled_numbers(register)) == 1 + len(schedule.RECHECK_DELAYS)

@@ -3,7 +3,7 @@ from functools import partial
 
 import pytest
 
-from duly.monitoring import schedule, tasks
+from duly.monitoring import schedule
 from duly.monitoring.job import run_monitoring_pass
 from duly.monitoring.models import AlertDelivery, Watch, WatchedCompany
 from duly.monitoring.watches import follow_new_company
@@ -17,6 +17,7 @@ from tests.monitoring.support import (
     follow,
     get_company,
     get_event_kinds,
+    run_due_polls,
 )
 from tests.support import create_client, run_concurrently
 
@@ -82,6 +83,15 @@ def test_first_follow_stores_the_baseline_before_replying(user_client, register)
     assert get_company().snapshot["filing_ids"]
 
 
+def test_baseline_with_a_newer_status_expires_the_cached_profile(user_client, register):
+    user_client.get(f"/companies/{BAKERY}")
+    register.set_status(BAKERY, "liquidation")
+
+    user_client.put(f"/watches/{BAKERY}")
+
+    assert user_client.get(f"/companies/{BAKERY}").json()["status_key"] == "liquidation"
+
+
 def test_second_follower_costs_no_register_request(follower, register):
     follow(UserFactory(), BAKERY)
 
@@ -98,7 +108,7 @@ def test_baseline_is_stored_later_if_the_register_fails(
 
     register.clear_faults()
     clock.shift(schedule.RETRY_DELAYS[0])
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_company(JOINERY).name == "ACME JOINERY LIMITED"
     assert get_event_kinds() == []
@@ -225,11 +235,11 @@ def test_new_company_is_followed_without_the_register(user, user_client, registe
 
 def test_new_company_gets_its_baseline_once_it_is_listed(user, register, clock):
     follow_new_company(user=user, number=UNISSUED, name="NEW VENTURE LTD")
-    tasks.poll_due_companies()
+    run_due_polls()
     register.add_company(UNISSUED, "NEW VENTURE LTD")
 
     clock.shift(schedule.RECHECK_DELAYS[0])
-    tasks.poll_due_companies()
+    run_due_polls()
 
     assert get_company(UNISSUED).status == "active"
     assert get_event_kinds() == []
