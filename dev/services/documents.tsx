@@ -60,5 +60,7 @@ export const browserDocumentService: DocumentService = {
   createPdf,
   sharePdf,
   deleteFile: (uri) => URL.revokeObjectURL(uri),
+  // Object URLs end with the page, and the browser keeps no shared copy.
+  deleteCachedPdfs: () => undefined,
   pickPdf,
 };

@@ -16,6 +16,8 @@ const PDF_TYPE = 'application/pdf';
 /** The longest wait for the next bytes, not for the whole file. */
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 const FIT_WIDTH = 0;
+const DOWNLOAD_DIRECTORY_NAME = 'downloaded-documents';
+const SHARE_DIRECTORY_NAME = 'shared-documents';
 
 function PdfViewer({ uri, backgroundColor, onPageChange, onError }: PdfViewerProps): ReactElement {
   return (
@@ -37,8 +39,18 @@ function deleteFile(uri: string): void {
   if (file.exists) file.delete();
 }
 
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
+}
+
+function deleteCachedPdfs(): void {
+  deleteCacheDirectory(DOWNLOAD_DIRECTORY_NAME);
+  deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+}
+
 async function downloadPdf(url: string, { signal, onProgress }: DownloadOptions): Promise<string> {
-  const path = `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${randomUUID()}.pdf`;
+  const path = `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${DOWNLOAD_DIRECTORY_NAME}/${randomUUID()}.pdf`;
   const uri = `file://${path}`;
   const task = ReactNativeBlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch('GET', url);
   void task.progress((receivedBytes, totalBytes) => {
@@ -63,8 +75,8 @@ async function createPdf(html: string): Promise<string> {
 
 async function sharePdf(uri: string, fileName: string): Promise<void> {
   // The receiving app can read the copy after the sheet closes, so the next share removes it.
-  const directory = new Directory(Paths.cache, 'shared-documents');
-  if (directory.exists) directory.delete();
+  deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   directory.create();
   const copy = new File(directory, fileName);
   await new File(uri).copy(copy);
@@ -82,5 +94,6 @@ export const nativeDocumentService: DocumentService = {
   createPdf,
   sharePdf,
   deleteFile,
+  deleteCachedPdfs,
   pickPdf,
 };

@@ -19,6 +19,7 @@ export function createFakeDocumentService(): jest.Mocked<Omit<DocumentService, '
     createPdf: jest.fn().mockResolvedValue(CREATED_PDF_URI),
     sharePdf: jest.fn().mockResolvedValue(undefined),
     deleteFile: jest.fn(),
+    deleteCachedPdfs: jest.fn(),
     pickPdf: jest.fn().mockResolvedValue({
       uri: 'file:///cache/picked.pdf',
       name: 'certificate.pdf',

@@ -26,6 +26,8 @@ export interface DocumentService {
   /** Opens the system share sheet with a copy of the file named `fileName`. */
   sharePdf(uri: string, fileName: string): Promise<void>;
   deleteFile(uri: string): void;
+  /** Deletes the last shared copy, and any download that an interrupted launch left behind. */
+  deleteCachedPdfs(): void;
   /** Resolves to null when the user cancels. */
   pickPdf(): Promise<LocalFile | null>;
 }
