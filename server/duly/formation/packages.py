@@ -5,8 +5,8 @@ from django.conf import settings
 from duly.formation.choices import OrderState, Package
 from duly.formation.errors import PackageUnavailableError
 from duly.formation.models import FormationOrder
+from duly.formation.state_machine import has_open_payment
 from duly.payments.gateway import is_gateway_configured
-from duly.payments.selectors import get_open_attempt
 
 FEATURES = {
     Package.STANDARD: [
@@ -52,7 +52,7 @@ def calculate_price(package: str) -> Price:
 
 def get_order_price(order: FormationOrder) -> Price:
     """Return today's price until payment starts, and the stored price from then on."""
-    if order.state == OrderState.DRAFT and get_open_attempt(order.id) is None:
+    if order.state == OrderState.DRAFT and not has_open_payment(order):
         return calculate_price(order.package)
     return Price(order.fee_pence, order.service_pence, order.vat_pence)
 

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from duly.payments.gateway import ChargeResult, ChargeStatus
-from duly.payments.models import OPEN_STATUSES, PaymentAttempt, PaymentStatus
+from duly.payments.gateway import UNFINISHED_STATUSES, ChargeResult, ChargeStatus
+from duly.payments.models import PaymentAttempt, PaymentStatus
 from duly.payments.refunds import queue_refund
 
 OPEN_CHECK_INTERVAL = timedelta(seconds=30)
@@ -61,7 +61,7 @@ def get_next_check_time(attempt: PaymentAttempt, result: ChargeResult | None) ->
         return now + OPEN_CHECK_INTERVAL
     if attempt.status != PaymentStatus.CANCELLED:
         return None
-    is_unsettled = result is None or result.status in OPEN_STATUSES
+    is_unsettled = result is None or result.status in UNFINISHED_STATUSES
     if is_unsettled or now < attempt.created_at + LATE_CHARGE_WINDOW:
         return now + LATE_CHARGE_CHECK_INTERVAL
     return None

@@ -22,6 +22,9 @@ class ChargeStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+UNFINISHED_STATUSES = (ChargeStatus.PENDING, ChargeStatus.ACTION_REQUIRED)
+
+
 @dataclass(frozen=True)
 class ChargeResult:
     """`SUCCEEDED` has a `payment_id`, and `ACTION_REQUIRED` an `action_url`, from every method."""

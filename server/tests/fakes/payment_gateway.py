@@ -10,10 +10,9 @@ from uuid import UUID
 
 from django.conf import settings
 
-from duly.payments.gateway import ChargeResult, ChargeStatus, GatewayError
+from duly.payments.gateway import UNFINISHED_STATUSES, ChargeResult, ChargeStatus, GatewayError
 
 DECLINE_REASON = "Your bank declined the payment."
-UNFINISHED_STATUSES = (ChargeStatus.PENDING, ChargeStatus.ACTION_REQUIRED)
 
 Record = dict[str, Any]
 

@@ -16,7 +16,21 @@ from duly.formation.models import FormationOrder
 from duly.formation.packages import get_order_price
 from duly.formation.rules.postcodes import Jurisdiction
 from duly.formation.rules.sic_search import get_sic_code
-from duly.formation.serializers import parts
+from duly.formation.serializers.answers import (
+    OrderAddressSerializer,
+    OrderPersonSerializer,
+    PersonSerializer,
+    ShareCapitalSerializer,
+)
+from duly.formation.serializers.filing import FirstDeadlineSerializer
+from duly.formation.serializers.payment import PaymentSerializer, PriceSerializer
+from duly.formation.serializers.progress import (
+    AgentRequestSerializer,
+    ComplianceCheckSerializer,
+    LegalStatementSerializer,
+    StepResultSerializer,
+    TimelineEntrySerializer,
+)
 from duly.formation.state_machine import (
     EDITABLE_STATES,
     UNFILED_STATES,
@@ -56,7 +70,7 @@ class ApplicationSerializer(OrderSummarySerializer):
     """What founder and agent both see."""
 
     version = serializers.IntegerField()
-    office = parts.OrderAddressSerializer()
+    office = OrderAddressSerializer()
     jurisdiction = serializers.SerializerMethodField()
     registered_email = serializers.CharField()
     share_capital = serializers.SerializerMethodField()
@@ -65,7 +79,7 @@ class ApplicationSerializer(OrderSummarySerializer):
     warnings = serializers.SerializerMethodField()
     price = serializers.SerializerMethodField()
     payment = serializers.SerializerMethodField()
-    timeline = parts.TimelineEntrySerializer(many=True, source="transitions")
+    timeline = TimelineEntrySerializer(many=True, source="transitions")
     agent_requests = serializers.SerializerMethodField()
     incorporated_on = serializers.DateField(allow_null=True)
 
@@ -73,33 +87,33 @@ class ApplicationSerializer(OrderSummarySerializer):
     def get_jurisdiction(self, order: FormationOrder) -> str | None:
         return order.jurisdiction or None
 
-    @extend_schema_field(parts.ShareCapitalSerializer)
+    @extend_schema_field(ShareCapitalSerializer)
     def get_share_capital(self, order: FormationOrder) -> Any:
-        return parts.ShareCapitalSerializer(get_share_capital(order)).data
+        return ShareCapitalSerializer(get_share_capital(order)).data
 
     @extend_schema_field(SicCodeSerializer(many=True))
     def get_sic_codes(self, order: FormationOrder) -> Any:
         return [SicCodeSerializer(get_sic_code(code)).data for code in order.sic_codes]
 
-    @extend_schema_field(parts.LegalStatementSerializer(many=True))
+    @extend_schema_field(LegalStatementSerializer(many=True))
     def get_statements(self, order: FormationOrder) -> Any:
-        return parts.LegalStatementSerializer(list_statements(order), many=True).data
+        return LegalStatementSerializer(list_statements(order), many=True).data
 
-    @extend_schema_field(parts.ComplianceCheckSerializer(many=True))
+    @extend_schema_field(ComplianceCheckSerializer(many=True))
     def get_warnings(self, order: FormationOrder) -> Any:
         warnings = list_warnings(order) if order.state in UNFILED_STATES else []
-        return parts.ComplianceCheckSerializer(warnings, many=True).data
+        return ComplianceCheckSerializer(warnings, many=True).data
 
-    @extend_schema_field(parts.PriceSerializer)
+    @extend_schema_field(PriceSerializer)
     def get_price(self, order: FormationOrder) -> Any:
-        return parts.PriceSerializer(get_order_price(order)).data
+        return PriceSerializer(get_order_price(order)).data
 
-    @extend_schema_field(parts.PaymentSerializer(allow_null=True))
+    @extend_schema_field(PaymentSerializer(allow_null=True))
     def get_payment(self, order: FormationOrder) -> Any:
         attempt = get_latest_attempt(order.id)
-        return parts.PaymentSerializer(attempt, context=self.context).data if attempt else None
+        return PaymentSerializer(attempt, context=self.context).data if attempt else None
 
-    @extend_schema_field(parts.AgentRequestSerializer(many=True))
+    @extend_schema_field(AgentRequestSerializer(many=True))
     def get_agent_requests(self, order: FormationOrder) -> Any:
         transitions = list(order.transitions.all())
         requests = [
@@ -111,36 +125,36 @@ class ApplicationSerializer(OrderSummarySerializer):
             for transition in transitions
             if transition.to_state == OrderState.CHANGES_REQUESTED
         ]
-        return parts.AgentRequestSerializer(requests, many=True).data
+        return AgentRequestSerializer(requests, many=True).data
 
 
 class OrderSerializer(ApplicationSerializer):
     name_status = serializers.ChoiceField(NameStatus.choices)
     package_service_address = serializers.SerializerMethodField()
-    people = parts.OrderPersonSerializer(many=True)
+    people = OrderPersonSerializer(many=True)
     steps = serializers.SerializerMethodField()
     compliance_checks = serializers.SerializerMethodField()
     deadlines = serializers.SerializerMethodField()
     allowed_actions = serializers.SerializerMethodField()
 
-    @extend_schema_field(parts.OrderAddressSerializer(allow_null=True))
+    @extend_schema_field(OrderAddressSerializer(allow_null=True))
     def get_package_service_address(self, order: FormationOrder) -> Any:
         address = order.package_service_address
-        return parts.OrderAddressSerializer(address).data if address else None
+        return OrderAddressSerializer(address).data if address else None
 
-    @extend_schema_field(parts.StepResultSerializer(many=True))
+    @extend_schema_field(StepResultSerializer(many=True))
     def get_steps(self, order: FormationOrder) -> Any:
-        return parts.StepResultSerializer(validate_steps(order), many=True).data
+        return StepResultSerializer(validate_steps(order), many=True).data
 
-    @extend_schema_field(parts.ComplianceCheckSerializer(many=True))
+    @extend_schema_field(ComplianceCheckSerializer(many=True))
     def get_compliance_checks(self, order: FormationOrder) -> Any:
         checks = list_compliance_checks(order) if order.state in UNFILED_STATES else []
-        return parts.ComplianceCheckSerializer(checks, many=True).data
+        return ComplianceCheckSerializer(checks, many=True).data
 
-    @extend_schema_field(parts.FirstDeadlineSerializer(many=True))
+    @extend_schema_field(FirstDeadlineSerializer(many=True))
     def get_deadlines(self, order: FormationOrder) -> Any:
         deadlines = list_first_deadlines(order.incorporated_on) if order.incorporated_on else []
-        return parts.FirstDeadlineSerializer(deadlines, many=True).data
+        return FirstDeadlineSerializer(deadlines, many=True).data
 
     @extend_schema_field(build_actions_field(ActorRole.FOUNDER))
     def get_allowed_actions(self, order: FormationOrder) -> Any:
@@ -149,7 +163,7 @@ class OrderSerializer(ApplicationSerializer):
 
 class AgentOrderSerializer(ApplicationSerializer):
     has_founder_account = serializers.SerializerMethodField()
-    people = parts.PersonSerializer(many=True)
+    people = PersonSerializer(many=True)
     allowed_actions = serializers.SerializerMethodField()
 
     def get_has_founder_account(self, order: FormationOrder) -> bool:

@@ -15,6 +15,6 @@ def assign_fields(instance: Model, values: Mapping[str, Any]) -> bool:
     return has_changed
 
 
-def save_and_publish(order: FormationOrder) -> None:
+def save_and_publish_order(order: FormationOrder) -> None:
     order.save()
     publish_order_update(order)

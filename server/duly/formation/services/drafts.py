@@ -16,7 +16,7 @@ from duly.formation.notifications import publish_order_update
 from duly.formation.packages import apply_package
 from duly.formation.rules.postcodes import InvalidPostcodeError, get_jurisdictions
 from duly.formation.selectors import lock_order, select_own_orders
-from duly.formation.services.changes import assign_fields, save_and_publish
+from duly.formation.services.changes import assign_fields, save_and_publish_order
 from duly.formation.services.files import delete_order_with_files
 from duly.formation.services.people import save_people
 from duly.formation.state_machine import Action, require_action
@@ -69,7 +69,7 @@ def update_order(
     if has_changed:
         # The statements were confirmed for the previous answers.
         order.confirmations.all().delete()
-    save_and_publish(order)
+    save_and_publish_order(order)
 
 
 def change_package(order: FormationOrder, package: str) -> None:
@@ -94,7 +94,7 @@ def confirm_statements(*, order_id: UUID, user: User, keys: Sequence[str]) -> No
     for statement in list_statements(order):
         if statement.key in keys and statement.confirmed_at is None:
             order.confirmations.create(key=statement.key, text=statement.text, confirmed_by=user)
-    save_and_publish(order)
+    save_and_publish_order(order)
 
 
 @transaction.atomic

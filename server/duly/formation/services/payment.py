@@ -12,7 +12,7 @@ from duly.formation.models import FormationOrder
 from duly.formation.notifications import notify_refund, publish_order_update
 from duly.formation.packages import apply_package
 from duly.formation.selectors import lock_order
-from duly.formation.services.changes import save_and_publish
+from duly.formation.services.changes import save_and_publish_order
 from duly.formation.services.readiness import require_complete_application, update_name_status
 from duly.formation.state_machine import Action, apply_transition, require_action
 from duly.payments.attempts import create_attempt, record_result
@@ -54,7 +54,7 @@ def start_payment(*, order_id: UUID, client_key: UUID, amount_pence: int) -> Pay
     require_complete_application(order)
     if order.amount_pence != amount_pence:
         raise PriceChangedError(f"price is {order.amount_pence}, not {amount_pence}")
-    save_and_publish(order)
+    save_and_publish_order(order)
     return create_attempt(order_id=order_id, client_key=client_key, amount_pence=order.amount_pence)
 
 

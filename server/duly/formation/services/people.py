@@ -16,7 +16,7 @@ from duly.formation.encryption import encrypt_text
 from duly.formation.errors import LimitReachedError, PersonNotFoundError
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.selectors import get_person, lock_order
-from duly.formation.services.changes import assign_fields, save_and_publish
+from duly.formation.services.changes import assign_fields, save_and_publish_order
 from duly.formation.services.files import (
     delete_unreviewed_photos,
     discard_file_on_error,
@@ -37,10 +37,10 @@ PHOTO_FIELDS: dict[str, str] = {
 
 def save_people(order: FormationOrder, people: Sequence[Mapping[str, Any]]) -> bool:
     """Create or update `people` in the row-locked `order`; return whether anything changed."""
-    changes = [save_person(order, values) for values in people]
-    if any(changes):
+    changed_count = sum(save_person(order, values) for values in people)
+    if changed_count:
         update_control(order)
-    return any(changes)
+    return changed_count > 0
 
 
 def save_person(order: FormationOrder, values: Mapping[str, Any]) -> bool:
@@ -108,7 +108,7 @@ def remove_person(*, order_id: UUID, person_id: UUID) -> None:
     person.delete()
     update_control(order)
     order.confirmations.all().delete()
-    save_and_publish(order)
+    save_and_publish_order(order)
 
 
 def save_photo(*, order_id: UUID, person_id: UUID, kind: str, upload: "File[Any]") -> None:
@@ -120,7 +120,7 @@ def save_photo(*, order_id: UUID, person_id: UUID, kind: str, upload: "File[Any]
         delete_unreviewed_photos(order, [getattr(person, PHOTO_FIELDS[kind])])
         setattr(person, PHOTO_FIELDS[kind], path)
         reset_verification(person)
-        save_and_publish(order)
+        save_and_publish_order(order)
 
 
 @transaction.atomic
@@ -133,4 +133,4 @@ def save_personal_code(*, order_id: UUID, person_id: UUID, personal_code: str) -
         order.version += 1
     person.encrypted_personal_code = encrypt_text(personal_code)
     person.save()
-    save_and_publish(order)
+    save_and_publish_order(order)

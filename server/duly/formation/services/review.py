@@ -15,7 +15,7 @@ from duly.formation.choices import IdStatus, OrderState
 from duly.formation.errors import InvalidFieldsError, StaleVersionError, UnverifiedPeopleError
 from duly.formation.models import FormationOrder, OrderPerson
 from duly.formation.selectors import get_person, lock_order
-from duly.formation.services.changes import save_and_publish
+from duly.formation.services.changes import save_and_publish_order
 from duly.formation.services.files import discard_file_on_error, get_order_directory
 from duly.formation.services.lifecycle import refund_order
 from duly.formation.state_machine import (
@@ -67,7 +67,7 @@ def decide_identity(
         reason=reason,
         agent=agent,
     )
-    save_and_publish(order)
+    save_and_publish_order(order)
 
 
 @transaction.atomic

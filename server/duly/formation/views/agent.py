@@ -8,6 +8,8 @@ from duly.core.requests import validate_input
 from duly.core.uploads import UploadParser
 from duly.formation.application.filing_sheet import build_filing_sections
 from duly.formation.selectors import get_order_detail
+from duly.formation.serializers.answers import PhotoLinksSerializer
+from duly.formation.serializers.filing import FilingSheetSerializer
 from duly.formation.serializers.inputs import (
     CertificateUploadSerializer,
     IdentityDecisionSerializer,
@@ -16,7 +18,6 @@ from duly.formation.serializers.inputs import (
     RequestChangesSerializer,
 )
 from duly.formation.serializers.orders import AgentOrderSerializer
-from duly.formation.serializers.parts import FilingSheetSerializer, PhotoLinksSerializer
 from duly.formation.services import review
 from duly.formation.services.filing_warnings import list_filing_warnings
 from duly.formation.views.base import AgentOrderView

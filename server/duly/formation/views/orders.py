@@ -15,13 +15,14 @@ from duly.core.storage import build_signed_url
 from duly.formation.models import FormationOrder
 from duly.formation.packages import list_package_offers
 from duly.formation.selectors import select_own_orders
+from duly.formation.serializers.filing import CertificateLinkSerializer
 from duly.formation.serializers.inputs import (
     ConfirmStatementsSerializer,
     CreateOrderSerializer,
     OrderInputSerializer,
 )
 from duly.formation.serializers.orders import OrderSerializer, OrderSummarySerializer
-from duly.formation.serializers.parts import CertificateLinkSerializer, PackageListSerializer
+from duly.formation.serializers.payment import PackageListSerializer
 from duly.formation.services import drafts, lifecycle
 from duly.formation.services.readiness import update_name_status
 from duly.formation.state_machine import Action, require_action

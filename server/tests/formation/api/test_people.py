@@ -32,10 +32,15 @@ def test_repeated_save_creates_one_person(founder):
     assert [person["full_name"] for person in order["people"]] == ["Sam Okafor", "Jo Bevan"]
 
 
-def test_person_past_the_limit_is_refused(founder, draft):
+def test_person_at_the_limit_is_accepted(founder, draft):
     PersonFactory.create_batch(MAX_PERSON_COUNT - 2, order=draft)
 
     assert founder.save_person(uuid.uuid4()).status_code == 200
+
+
+def test_person_past_the_limit_is_refused(founder, draft):
+    PersonFactory.create_batch(MAX_PERSON_COUNT - 1, order=draft)
+
     assert "up to 20 people" in founder.save_person(uuid.uuid4()).json()["message"]
 
 
