@@ -25,7 +25,7 @@ test('agent queue', async ({ page }) => {
     const json = { items: [], next_cursor: null, counts: { ...counts, with_register: 0 } };
     await route.fulfill({ response, json });
   });
-  await page.getByRole('tab', { name: /^With register/ }).click();
+  await page.getByRole('tab', { name: /^Filed/ }).click();
   await expectHeading(page, 'Nothing with the register');
   await captureScreen(page, 'agent-queue-empty');
 

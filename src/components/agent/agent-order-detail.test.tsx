@@ -163,6 +163,19 @@ describe('order actions', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Use a street address.');
   });
 
+  it('offers a way back instead of a retry after a conflict', async () => {
+    await renderDetail(buildAgentOrder(), {
+      [REQUEST_CHANGES]: new ErrorReply(409, 'stale_version', 'This application has changed.'),
+    });
+
+    await pressButton('Request changes');
+    typeReason('Use a street address.');
+    await pressButton('Send to founder');
+
+    expect(getButton('Back to the application')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send to founder' })).toBeNull();
+  });
+
   it('disables Mark as filed while a person is not verified', async () => {
     await renderDetail();
 

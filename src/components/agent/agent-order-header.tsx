@@ -9,7 +9,12 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { SPACING } from '@/constants/theme';
 import { formatDate, joinDetails } from '@/lib/format';
 import { ORDER_STATE_BADGES, PACKAGE_NAMES } from '@/lib/formation/labels';
-import { describeVerification, isUnderReview, PACKAGE_TONES } from '@/lib/orders/labels';
+import {
+  describeVerification,
+  getCompanyName,
+  isUnderReview,
+  PACKAGE_TONES,
+} from '@/lib/orders/labels';
 import { getLatestReason } from '@/lib/orders/timeline';
 
 function renderStateNotice(order: AgentOrder): ReactNode {
@@ -53,7 +58,7 @@ export function AgentOrderHeader({ order }: { order: AgentOrder }): ReactElement
   return (
     <>
       <AppText role="heading" variant="title">
-        {order.proposed_name || 'Unnamed company'}
+        {getCompanyName(order)}
       </AppText>
       <View style={styles.badges}>
         <StatusBadge {...ORDER_STATE_BADGES[order.state]} />

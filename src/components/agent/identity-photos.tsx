@@ -66,7 +66,7 @@ export function IdentityPhotos({
             <Image
               testID="identity-photo"
               source={{ uri }}
-              alt=""
+              accessibilityLabel={PHOTO_KINDS[kind].title}
               contentFit="contain"
               cachePolicy="none"
               onLoad={() => onPhotoLoad(kind)}

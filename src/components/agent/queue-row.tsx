@@ -7,14 +7,14 @@ import { ListItem } from '@/components/ui/list-item';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { formatCount } from '@/lib/format';
 import { PACKAGE_NAMES } from '@/lib/formation/labels';
-import { describeQueueEntry, PACKAGE_TONES } from '@/lib/orders/labels';
+import { describeQueueEntry, getCompanyName, PACKAGE_TONES } from '@/lib/orders/labels';
 import { openOrderScreen } from '@/lib/orders/links';
 
 export function QueueRow({ entry, now }: { entry: QueueEntry; now: number }): ReactElement {
   const tone = PACKAGE_TONES[entry.package];
   return (
     <ListItem
-      title={entry.proposed_name || 'Unnamed company'}
+      title={getCompanyName(entry)}
       detail={describeQueueEntry(entry, now)}
       leading={<IconTile name={entry.proposed_name} tone={tone} />}
       badge={<StatusBadge label={PACKAGE_NAMES[entry.package]} tone={tone} />}

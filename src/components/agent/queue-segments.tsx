@@ -9,7 +9,7 @@ import { formatNumber } from '@/lib/format';
 
 const SEGMENTS: { value: QueueSegment; label: string }[] = [
   { value: 'to_review', label: 'To review' },
-  { value: 'with_register', label: 'With register' },
+  { value: 'with_register', label: 'Filed' },
   { value: 'with_founder', label: 'With founder' },
 ];
 

@@ -38,6 +38,7 @@ export function ReasonSheet({
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState<ApiError | null>(null);
   const fieldError = error?.fieldErrors.reason;
+  const hasConflict = error?.status === 409;
   // Choosing a suggestion replaces the text, so none is offered once the agent has typed.
   const hasTypedText = reason !== '' && !suggestions.some(({ text }) => text === reason);
 
@@ -62,13 +63,17 @@ export function ReasonSheet({
   const footer = (
     <>
       {error && !fieldError && <Banner tone="error" message={error.message} />}
-      <ActionButton
-        label={submitLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        disabled={reason.trim() === ''}
-        isLoading={isSending}
-        onPress={submitReason}
-      />
+      {hasConflict ? (
+        <ActionButton label="Back to the application" variant="secondary" onPress={closeSheet} />
+      ) : (
+        <ActionButton
+          label={submitLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          disabled={reason.trim() === ''}
+          isLoading={isSending}
+          onPress={submitReason}
+        />
+      )}
     </>
   );
   return (

@@ -2,6 +2,7 @@ import { useMarkFiled } from '@/api/agent-orders';
 import type { ComplianceCheck } from '@/api/generated';
 import { useConfirmation } from '@/context/confirmation';
 import { useSnackbar } from '@/context/snackbar';
+import { mergeWarnings } from '@/lib/orders/labels';
 
 interface Filing {
   /** The order's version that the agent saw. */
@@ -11,10 +12,9 @@ interface Filing {
 }
 
 function describeFiling(warnings: ComplianceCheck[]): string {
-  const titles = [...new Set(warnings.map(({ title }) => title))];
   return [
     'Do this once you have sent the application to Companies House. The founder can no longer change or cancel it.',
-    ...titles.map((title) => `Warning: ${title}.`),
+    ...mergeWarnings(warnings).map(({ title }) => `Warning: ${title}.`),
   ].join('\n\n');
 }
 

@@ -14,9 +14,12 @@ import { Section } from '@/components/ui/section';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { useCopyText } from '@/hooks/use-copy-text';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { openCompany } from '@/lib/company-links';
 import { formatDate } from '@/lib/format';
 import { openOrderScreen } from '@/lib/orders/links';
+
+const LISTING_DELAY_MS = 24 * 60 * 60 * 1000;
 
 const DEADLINE_ICONS: Record<FirstDeadline['key'], IconName> = {
   corporation_tax: 'cash',
@@ -47,6 +50,7 @@ export function IncorporatedSummary({
   companyNumber,
 }: IncorporatedSummaryProps): ReactElement {
   const copyText = useCopyText();
+  const isNew = useCurrentTime() - Date.parse(order.state_changed_at) < LISTING_DELAY_MS;
   return (
     <>
       <View>
@@ -77,9 +81,11 @@ export function IncorporatedSummary({
           onPress={() => openCompany(companyNumber)}
         />
       </ButtonRow>
-      <AppText variant="detail" color="textTertiary" isCentered>
-        A new company can take a day to appear on the register.
-      </AppText>
+      {isNew && (
+        <AppText variant="detail" color="textTertiary" isCentered>
+          A new company can take a day to appear on the register.
+        </AppText>
+      )}
       <Section title="What comes next">
         <GroupedList>
           {order.deadlines.map((deadline) => (

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { SPACING, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsSingleColumn } from '@/hooks/use-is-compact';
 
 interface NoticeCardProps extends PropsWithChildren {
   icon: IconName;
@@ -26,11 +27,12 @@ export function NoticeCard({
   children,
 }: NoticeCardProps): ReactElement {
   const colors = useColors();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <SurfaceCard aria-live="polite" style={isUrgent && { borderColor: colors[tone] }}>
-      <View style={styles.row}>
+      <View style={[styles.summary, !isSingleColumn && styles.row]}>
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
+        <View style={[styles.text, !isSingleColumn && styles.rowText]}>
           <AppText role="heading" variant="bodyStrong">
             {title}
           </AppText>
@@ -45,6 +47,8 @@ export function NoticeCard({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  summary: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  text: { gap: 2 },
+  rowText: { flex: 1 },
 });

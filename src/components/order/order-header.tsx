@@ -5,7 +5,7 @@ import type { Order } from '@/api/generated';
 import { AppText } from '@/components/ui/app-text';
 import { GradientHeader } from '@/components/ui/gradient-header';
 import { SPACING } from '@/constants/theme';
-import { describePurchase } from '@/lib/orders/labels';
+import { describePurchase, getCompanyName } from '@/lib/orders/labels';
 
 const STATE_SUMMARIES: Partial<Record<Order['state'], string>> = {
   paid: 'Payment received. An agent will start soon.',
@@ -23,7 +23,7 @@ export function OrderHeader({ order }: { order: Order }): ReactElement {
         {describePurchase(order)}
       </AppText>
       <AppText role="heading" variant="title" color="onFill">
-        {order.proposed_name || 'Unnamed company'}
+        {getCompanyName(order)}
       </AppText>
       <AppText aria-live="polite" color="onGradientSecondary">
         {STATE_SUMMARIES[order.state]}

@@ -130,6 +130,14 @@ describe('requests', () => {
   });
 });
 
+it('leads from a rejection to a new application', async () => {
+  const { view } = await renderOrder(buildPaidOrder({ state: 'rejected', allowed_actions: [] }));
+
+  await pressButton('Start a new application');
+
+  expect(view.getPathname()).toBe('/formation');
+});
+
 describe('cancelling', () => {
   it('sends nothing when the founder keeps the application', async () => {
     const { api } = await renderOrder(buildPaidOrder());

@@ -22,6 +22,7 @@ const MARKERS: Record<StepStatus, { icon: IconName; tone: Tone; label: string }>
   blocked: { icon: 'alert', tone: 'warning', label: 'Waiting' },
   failed: { icon: 'close', tone: 'error', label: 'Ended' },
   cancelled: { icon: 'close', tone: 'neutral', label: 'Ended' },
+  interrupted: { icon: 'remove', tone: 'neutral', label: 'Not finished' },
   upcoming: { icon: 'ellipse-outline', tone: 'neutral', label: 'To come' },
 };
 

@@ -1,4 +1,4 @@
-import type { Order, Person, QueueEntry } from '@/api/generated';
+import type { ComplianceCheck, Order, Person, QueueEntry } from '@/api/generated';
 import type { Tone } from '@/constants/theme';
 import { formatCount, formatElapsedTime, formatPence, joinDetails } from '@/lib/format';
 import { ORDER_STATE_BADGES, PACKAGE_NAMES } from '@/lib/formation/labels';
@@ -10,6 +10,10 @@ export const ID_STATUS_BADGES: Record<Person['id_status'], { label: string; tone
 };
 
 export const PACKAGE_TONES: Record<Order['package'], Tone> = { standard: 'neutral', pro: 'accent' };
+
+export function getCompanyName({ proposed_name }: Pick<Order, 'proposed_name'>): string {
+  return proposed_name || 'Unnamed company';
+}
 
 export function isUnderReview({ state }: Pick<Order, 'state'>): boolean {
   return state === 'paid' || state === 'identity_review';
@@ -45,4 +49,13 @@ export function describeQueueEntry(entry: QueueEntry, now: number): string {
       : ORDER_STATE_BADGES[entry.state].label,
     `waiting ${formatElapsedTime(entry.waiting_since, now)}`,
   ]);
+}
+
+/** Merges the warnings that share a title, such as a missing code for each of two directors. */
+export function mergeWarnings(warnings: ComplianceCheck[]): { title: string; detail: string }[] {
+  const detailsByTitle = new Map<string, string[]>();
+  for (const { title, detail } of warnings) {
+    detailsByTitle.set(title, [...(detailsByTitle.get(title) ?? []), detail]);
+  }
+  return [...detailsByTitle].map(([title, details]) => ({ title, detail: details.join(', ') }));
 }

@@ -34,6 +34,10 @@ it.each<[Order['state'][], string[]]>([
     ['paid', 'cancelled'],
     ['done', 'cancelled'],
   ],
+  [
+    ['paid', 'identity_review', 'cancelled'],
+    ['done', 'interrupted', 'cancelled'],
+  ],
 ])('gives the history %j the statuses %j', (states, expected) => {
   expect(buildSteps(states).map(({ status }) => status)).toEqual(expected);
 });

@@ -5,7 +5,8 @@ import { isClosed } from '@/lib/orders/labels';
 type OrderState = Order['state'];
 
 export type TimelineOrder = Pick<Order, 'state' | 'timeline'>;
-export type StepStatus = 'done' | 'current' | 'blocked' | 'failed' | 'cancelled' | 'upcoming';
+export type StepStatus =
+  'done' | 'current' | 'blocked' | 'failed' | 'cancelled' | 'interrupted' | 'upcoming';
 
 export interface TimelineStep {
   title: string;
@@ -26,7 +27,8 @@ const STEP_TITLES: Record<OrderState, string> = {
   cancelled: 'Cancelled',
 };
 
-const LATEST_STEP_STATUSES: Record<OrderState, StepStatus> = {
+/** The status of a step while the order is in its state. */
+const ENTRY_STATUSES: Record<OrderState, StepStatus> = {
   draft: 'current',
   paid: 'done',
   identity_review: 'current',
@@ -49,13 +51,19 @@ function getStepTitle(entry: TimelineEntry, previousEntry: TimelineEntry | undef
   return isResubmission ? 'Resubmitted for review' : STEP_TITLES[entry.state];
 }
 
+function getStepStatus(entry: TimelineEntry, nextEntry: TimelineEntry | undefined): StepStatus {
+  const status = ENTRY_STATUSES[entry.state];
+  if (!nextEntry || status === 'done') return status;
+  return nextEntry.state === 'cancelled' ? 'interrupted' : 'done';
+}
+
 function listPastSteps({ timeline }: TimelineOrder, now: number): TimelineStep[] {
   return timeline.map((entry, index) => {
     const isLatest = index === timeline.length - 1;
     return {
       title: getStepTitle(entry, timeline[index - 1]),
       detail: `${formatDay(entry.occurred_at, now)}, ${formatTime(entry.occurred_at)}`,
-      status: isLatest ? LATEST_STEP_STATUSES[entry.state] : 'done',
+      status: getStepStatus(entry, timeline[index + 1]),
       reason: isLatest ? '' : entry.reason,
     };
   });

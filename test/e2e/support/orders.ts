@@ -8,7 +8,8 @@ import { AGENT_EMAIL, callApi, getSession, signIn } from './session';
 
 /** Signs in a new founder, and opens Order Status for their order in `state`. */
 export async function openOrderStatus(page: Page, state: string, fields = {}) {
-  await setPushPermission(page, 'granted');
+  // Without pushes, only the socket can bring a change to the screen.
+  await setPushPermission(page, 'denied');
   const order = await createCompleteOrder(page, state, fields);
   await page.goto(`/orders/${order.id}`);
   await expect(page.getByRole('list', { name: 'Timeline' })).toBeVisible();
