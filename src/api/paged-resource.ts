@@ -9,6 +9,7 @@ import {
 
 import { readData } from '@/api/client';
 import type { ApiError } from '@/api/errors';
+import { loadNextPage } from '@/api/next-page';
 
 /** How long the device reuses register data without asking the server. */
 export const REGISTER_STALE_TIME_MS = 15 * 60 * 1000;
@@ -44,7 +45,9 @@ export interface PagedList<PageType extends Page> {
   error: ApiError | null;
   isLoadingNextPage: boolean;
   hasNextPageFailed: boolean;
+  /** Does nothing after a failure, because a list calls it again whenever it renders. */
   loadNextPage: () => void;
+  retryNextPage: () => Promise<unknown>;
   retry: () => Promise<unknown>;
   /** Replaces the list with a first page that the server fetches from the register. */
   refresh: () => Promise<void>;
@@ -88,9 +91,8 @@ export function usePagedResource<PageType extends Page>(
     error: query.isFetchNextPageError ? null : query.error,
     isLoadingNextPage: query.isFetchingNextPage,
     hasNextPageFailed: query.isFetchNextPageError,
-    loadNextPage: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
+    loadNextPage: () => void loadNextPage(query),
+    retryNextPage: () => query.fetchNextPage(),
     retry: query.refetch,
     refresh: async () => {
       await queryClient.cancelQueries({ queryKey: resource.queryKey });

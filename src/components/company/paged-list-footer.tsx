@@ -3,17 +3,12 @@ import type { ReactElement } from 'react';
 import type { Page, PagedList } from '@/api/paged-resource';
 import { NextPageFooter } from '@/components/ui/next-page-footer';
 
-type PagingState = Pick<
-  PagedList<Page>,
-  'isLoadingNextPage' | 'hasNextPageFailed' | 'loadNextPage'
->;
-
-export function PagedListFooter({ list }: { list: PagingState }): ReactElement {
+export function PagedListFooter({ list }: { list: PagedList<Page> }): ReactElement {
   return (
     <NextPageFooter
       isLoading={list.isLoadingNextPage}
       hasFailed={list.hasNextPageFailed}
-      onRetry={list.loadNextPage}
+      onRetry={list.retryNextPage}
     />
   );
 }
