@@ -52,13 +52,19 @@ function deleteCachedPdfs(): void {
 async function downloadPdf(url: string, { signal, onProgress }: DownloadOptions): Promise<string> {
   const path = `${ReactNativeBlobUtil.fs.dirs.CacheDir}/${DOWNLOAD_DIRECTORY_NAME}/${randomUUID()}.pdf`;
   const uri = `file://${path}`;
-  const task = ReactNativeBlobUtil.config({ path, timeout: DOWNLOAD_TIMEOUT_MS }).fetch('GET', url);
+  const task = ReactNativeBlobUtil.config({ path }).fetch('GET', url);
+  const cancelTask = (): void => void task.cancel();
+  // On Android, the library's own `timeout` covers only the connection of a download to a file.
+  let timer = setTimeout(cancelTask, DOWNLOAD_TIMEOUT_MS);
   void task.progress((receivedBytes, totalBytes) => {
+    clearTimeout(timer);
+    timer = setTimeout(cancelTask, DOWNLOAD_TIMEOUT_MS);
     if (totalBytes > 0) onProgress(receivedBytes / totalBytes);
   });
-  signal.addEventListener('abort', () => void task.cancel());
+  signal.addEventListener('abort', cancelTask);
 
   const response = await task.catch(() => null);
+  clearTimeout(timer);
   const status = response?.info().status;
   if (status === 200) return uri;
   // An error's body is written to the file too.
@@ -68,8 +74,14 @@ async function downloadPdf(url: string, { signal, onProgress }: DownloadOptions)
 }
 
 async function createPdf(html: string): Promise<string> {
-  // iOS applies `margins` and ignores the document's @page rule. Android does the reverse.
-  const { uri } = await printToFileAsync({ html, ...PAGE_SIZE, margins: PAGE_MARGINS });
+  const { uri } = await printToFileAsync({
+    html,
+    ...PAGE_SIZE,
+    // iOS applies `margins` and ignores the document's @page rule. Android does the reverse.
+    margins: PAGE_MARGINS,
+    // Without `textZoom`, Android's WebView scales the text by the phone's font size.
+    textZoom: 100,
+  });
   return uri;
 }
 
