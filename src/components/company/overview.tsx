@@ -6,20 +6,15 @@ import type { PagedList } from '@/api/paged-resource';
 import type { LoadedResource } from '@/api/single-resource';
 import { ControllingPersons } from '@/components/company/controlling-persons';
 import { DetailLine } from '@/components/company/detail-line';
-import { Footnote } from '@/components/company/footnote';
 import { RiskChecks } from '@/components/company/risk-checks';
 import type { SectionSelection } from '@/components/company/section-tabs';
+import { SourceNote } from '@/components/company/source-note';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
-import {
-  describeDeadline,
-  describeLastPeriod,
-  describeNamePeriod,
-  describeSource,
-} from '@/lib/company-text';
+import { describeDeadline, describeLastPeriod, describeNamePeriod } from '@/lib/company-text';
 
 interface DeadlineItemProps {
   title: string;
@@ -97,7 +92,7 @@ export function Overview({
           </GroupedList>
         </Section>
       )}
-      <Footnote text={describeSource(riskReport.data?.retrieved_at ?? profile.retrieved_at)} />
+      <SourceNote retrievedAt={riskReport.data?.retrieved_at ?? profile.retrieved_at} />
     </View>
   );
 }

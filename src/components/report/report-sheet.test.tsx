@@ -49,3 +49,32 @@ it('says when the device fails to print', async () => {
   await pressControl('button', 'Create PDF');
   expect(screen.getByText("Couldn't create the PDF. Try again.")).toBeOnTheScreen();
 });
+
+describe('closed while the PDF is being created', () => {
+  async function closeDuringExport() {
+    const documents = await openSheet();
+    documents.createPdf.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 1000, CREATED_PDF_URI)),
+    );
+    await pressControl('button', 'Create PDF');
+    await pressControl('button', 'Close');
+    await advanceTime(1000);
+    return documents;
+  }
+
+  it('opens no share sheet', async () => {
+    expect((await closeDuringExport()).sharePdf).not.toHaveBeenCalled();
+  });
+
+  it('deletes the file', async () => {
+    expect((await closeDuringExport()).deleteFile).toHaveBeenCalledWith(CREATED_PDF_URI);
+  });
+});
+
+it('shows no earlier failure when it is opened again', async () => {
+  await openSheet({ [`${COMPANY_ROUTE}/filings`]: NO_CONNECTION });
+  await pressControl('button', 'Create PDF');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Export');
+  expect(screen.queryByText(/Not saved in full/)).toBeNull();
+});

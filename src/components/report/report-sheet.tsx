@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { CompanyProfile } from '@/api/generated';
+import { SourceNote } from '@/components/company/source-note';
 import { useExportReport } from '@/components/report/use-export-report';
 import { useSectionPreviews } from '@/components/report/use-section-previews';
 import { ActionButton } from '@/components/ui/action-button';
-import { AppText } from '@/components/ui/app-text';
 import { Banner } from '@/components/ui/banner';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { GroupedList } from '@/components/ui/grouped-list';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ToggleItem } from '@/components/ui/toggle-item';
-import { describeSource, findOldestTimestamp } from '@/lib/company-text';
+import { findOldestTimestamp } from '@/lib/company-text';
 import { ReportBlockedError } from '@/lib/report/load-report';
 import { REPORT_SECTION_TITLES, type ReportSection } from '@/lib/report/report-data';
 
@@ -33,7 +32,7 @@ interface ReportSheetProps {
 
 export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): ReactElement {
   const previews = useSectionPreviews(profile, isVisible);
-  const { mutate: exportReport, reset, error, isPending } = useExportReport(profile.number);
+  const { isPending, error, startExport, resetExport } = useExportReport(profile.number);
   const [excluded, setExcluded] = useState<Partial<Record<ReportSection, boolean>>>({});
   const chosenSections = SECTION_OPTIONS.map(({ section }) => section).filter(
     (section) => !excluded[section],
@@ -45,7 +44,13 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
 
   function toggleSection(section: ReportSection, isIncluded: boolean): void {
     setExcluded({ ...excluded, [section]: !isIncluded });
-    reset();
+    resetExport();
+  }
+
+  function closeSheet(): void {
+    // iOS cannot present the share sheet from a modal that is closing.
+    resetExport();
+    onClose();
   }
 
   return (
@@ -53,7 +58,7 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
       isVisible={isVisible}
       title="Export a report"
       description="The company profile is always included."
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <>
           {error && (
@@ -70,7 +75,7 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
             label="Create PDF"
             icon="share-outline"
             isLoading={isPending}
-            onPress={() => exportReport(chosenSections, { onSuccess: onClose })}
+            onPress={() => startExport(chosenSections, onClose)}
           />
         </>
       }
@@ -88,11 +93,7 @@ export function ReportSheet({ profile, isVisible, onClose }: ReportSheetProps): 
           />
         ))}
       </GroupedList>
-      <AppText variant="caption" color="textTertiary" isCentered style={styles.source}>
-        {describeSource(retrievedAt)}
-      </AppText>
+      <SourceNote retrievedAt={retrievedAt} />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ source: { alignSelf: 'center', maxWidth: 260 } });
