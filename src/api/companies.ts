@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { buildApiUrl } from '@/api/client';
 import {
@@ -120,11 +120,16 @@ export function defineSearch(text: string): PagedResource<SearchPage> {
   };
 }
 
-/** Returns the text of the most recent search whose results are on the device. */
+function hasResults({ state }: Query): boolean {
+  const data = state.data as InfiniteData<SearchPage> | undefined;
+  return data?.pages.some((page) => page.items.length > 0) ?? false;
+}
+
+/** Returns the text of the most recent search that has results on the device. */
 export function findLastSavedSearch(queryClient: QueryClient): string | undefined {
   const [latest] = queryClient
     .getQueryCache()
-    .findAll({ queryKey: [SEARCH_SCOPE], predicate: ({ state }) => state.data !== undefined })
+    .findAll({ queryKey: [SEARCH_SCOPE], predicate: hasResults })
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
   return latest && String(latest.queryKey[1]);
 }

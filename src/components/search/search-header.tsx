@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { use, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -7,6 +7,7 @@ import { Logo } from '@/components/ui/logo';
 import { SearchField } from '@/components/ui/search-field';
 import { TextButton } from '@/components/ui/text-button';
 import { BAR_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { FontScaleContext } from '@/context/font-scale';
 
 export const SEARCH_PROMPT = 'Search by name or company number';
 const SEARCH_MAX_LENGTH = 160;
@@ -20,7 +21,7 @@ interface SearchHeaderProps {
 
 /** A title card that shrinks to a bar during a search. The field stays mounted, so it keeps focus. */
 export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useWindowDimensions().width / use(FontScaleContext);
   const input = useRef<TextInput>(null);
   const [hasStarted, setHasStarted] = useState(false);
 
@@ -59,9 +60,7 @@ export function SearchHeader({ text, onChangeText }: SearchHeaderProps): ReactEl
           onFocus={() => setHasStarted(true)}
           aria-label={SEARCH_PROMPT}
           placeholder={
-            hasStarted || width / fontScale < FULL_PROMPT_MIN_WIDTH
-              ? 'Name or number'
-              : SEARCH_PROMPT
+            hasStarted || scaledWidth < FULL_PROMPT_MIN_WIDTH ? 'Name or number' : SEARCH_PROMPT
           }
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           maxLength={SEARCH_MAX_LENGTH}

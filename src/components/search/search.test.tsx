@@ -120,6 +120,14 @@ it('shows the last results under their own name when a new search has no connect
   expect(screen.getByText(/Showing results for “acme” saved/)).toBeOnTheScreen();
 });
 
+it('never says that no companies match a search that could not run', async () => {
+  const { api } = await renderApp({ routes: { [SEARCH_ROUTE]: buildSearchPage([]) } });
+  await searchFor('zzz');
+  api.routes[SEARCH_ROUTE] = NO_CONNECTION;
+  await searchFor('tern');
+  expect(screen.getByText("Couldn't search the register")).toBeOnTheScreen();
+});
+
 it('lists a company that was viewed', async () => {
   await renderWithRecentCompany();
   expect(await screen.findByText('08412207 · Leeds')).toBeOnTheScreen();
