@@ -29,5 +29,5 @@ EMAIL_USE_SSL = email_config.get("EMAIL_USE_SSL", False)
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = get_required_variable("EMAIL_FROM")
 
-# A deleted account's paid orders and identity evidence are kept this long after each order ends.
+# Identity records, and a deleted account's paid orders, are kept this long after each order ends.
 RECORD_RETENTION_YEARS = env.int("RECORD_RETENTION_YEARS", default=7)

@@ -37,13 +37,53 @@ def test_purge_follows_retention_setting(settings, age, expected_count):
     assert FormationOrder.objects.count() == expected_count
 
 
-def test_purge_keeps_order_of_existing_account(user):
-    ended_at = timezone.now() - relativedelta(years=8)
-    OrderFactory(user=user, state="incorporated", state_changed_at=ended_at)
+def create_ended_order(user, *, age):
+    order = create_order_in_state("incorporated", user)
+    FormationOrder.objects.filter(id=order.id).update(state_changed_at=timezone.now() - age)
+    order.refresh_from_db()
+    return order
+
+
+def test_purge_erases_expired_identity_records_of_existing_account(user):
+    create_ended_order(user, age=relativedelta(years=7, days=1))
 
     purge_expired_records()
 
-    assert FormationOrder.objects.exists()
+    assert [model.objects.count() for model in (OrderPerson, IdentityDecision)] == [0, 0]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_purge_leaves_existing_account_only_its_certificate(user, storage_directory):
+    order = create_ended_order(user, age=relativedelta(years=7, days=1))
+
+    purge_expired_records()
+
+    assert list_stored_files(storage_directory) == {order.certificate_path}
+
+
+@pytest.mark.parametrize(
+    ("client_name", "path"),
+    [
+        ("user_client", "/orders"),
+        ("user_client", "/orders/{id}"),
+        ("user_client", "/orders/{id}/certificate"),
+        ("agent_client", "/agent/orders/{id}"),
+    ],
+)
+def test_order_still_opens_after_its_identity_records_are_erased(request, user, client_name, path):
+    order = create_ended_order(user, age=relativedelta(years=7, days=1))
+
+    purge_expired_records()
+
+    assert request.getfixturevalue(client_name).get(path.format(id=order.id)).status_code == 200
+
+
+def test_purge_keeps_unexpired_identity_records_of_existing_account(user):
+    order = create_ended_order(user, age=relativedelta(years=7, days=-1))
+
+    purge_expired_records()
+
+    assert order.people.exists()
 
 
 def test_purge_keeps_order_that_has_not_ended():
