@@ -12,6 +12,7 @@ import { buildUser, createAccountRoutes } from '@test/session';
 
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = 'Duly is locked';
+const ALERT_DATA = { type: 'alert', alert_id: '1', company_number: '08412207', section: 'filings' };
 
 interface LaunchOptions {
   isLockOn?: boolean;
@@ -33,14 +34,14 @@ async function launchApp({
   security.secureStore.items.set('app-lock', isLockOn ? 'on' : 'off');
   security.getUnlockMethod.mockResolvedValue(method);
   security.requestUnlock.mockResolvedValue(result);
-  const { api } = await renderApp({
+  const { api, view } = await renderApp({
     url,
     services,
     user,
     routes: user && createAccountRoutes(user),
   });
   await advanceTime(100);
-  return { api, security };
+  return { api, view, security, push: services.push };
 }
 
 /** Launches and unlocks the app. Every later prompt fails. */
@@ -189,6 +190,19 @@ describe('cover', () => {
     expect(screen.getByText('About', { includeHiddenElements: true })).not.toBeVisible();
   });
 
+  it('opens no sheet in the background, where it would stack above the coming lock', async () => {
+    const { security } = await launchApp({ user: buildUser() });
+    security.requestUnlock.mockResolvedValue('failed');
+    const { onPress: openSheet } = screen.UNSAFE_getByProps({ title: 'Delete account' }).props;
+
+    await changeAppState('background');
+    act(openSheet);
+    await advanceTime(6 * MINUTE_MS);
+    await returnToApp();
+
+    expect(screen.queryByText('Delete your account?', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('hides content from the app switcher', async () => {
     const security = await launchAndUnlock();
 
@@ -209,6 +223,34 @@ describe('cover', () => {
       expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
     });
   }
+});
+
+describe('notification tap', () => {
+  async function tapAlertAfterTimeout() {
+    const app = await launchApp({ user: buildUser() });
+    app.security.requestUnlock.mockResolvedValue('failed');
+    await changeAppState('background');
+    await advanceTime(6 * MINUTE_MS);
+    act(() => app.push.emitTap(ALERT_DATA));
+    await returnToApp();
+    return app;
+  }
+
+  it('leaves the alert unread while locked', async () => {
+    const { api } = await tapAlertAfterTimeout();
+
+    expect(api.getRequests('POST /alerts/read')).toEqual([]);
+  });
+
+  it('opens the alert once unlocked', async () => {
+    const { api, security, view } = await tapAlertAfterTimeout();
+    security.requestUnlock.mockResolvedValue('succeeded');
+
+    await pressButton('Use passcode');
+
+    expect(view.getPathname()).toBe('/company/08412207');
+    expect(api.getRequests('POST /alerts/read')).toHaveLength(1);
+  });
 });
 
 describe('unlock methods', () => {

@@ -29,7 +29,7 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
   const { user } = useAuth();
   const { mutate: updatePreferences } = useUpdatePreferences();
   const [status, setStatus] = useState<LockStatus>('loading');
-  const { isActive } = useBackgroundTimeout(() => {
+  const visibility = useBackgroundTimeout(() => {
     if (status === 'unlocked') setStatus('locked');
   });
   const isEnabled = status !== 'loading' && status !== 'off';
@@ -59,10 +59,12 @@ export function AppLockProvider({ children }: PropsWithChildren): ReactNode {
 
   if (status === 'loading') return null;
   // Covered from the moment the app leaves, so that no frame shows on a return that locks it.
-  const isCovered = isLocked || (isEnabled && !isActive);
+  const isCovered = isLocked || (isEnabled && visibility !== 'active');
+  // A modal that opened in the background would stack above the cover, which becomes the lock.
+  const isLockedOrMayLock = isLocked || (isEnabled && visibility === 'background');
   return (
     <AppLockContext value={{ isEnabled, setIsEnabled }}>
-      <IsLockedContext value={isLocked}>
+      <IsLockedContext value={isLockedOrMayLock}>
         <View
           aria-hidden={isCovered}
           // Flattening changes with these props, and would reparent the navigator's native views.

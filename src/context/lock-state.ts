@@ -2,7 +2,10 @@ import { createContext, use } from 'react';
 
 export const IsLockedContext = createContext(false);
 
-/** While true, nothing may be announced, opened in a modal or marked as read. */
+/**
+ * True while the app is locked, or in the background with the lock on. Nothing may then be
+ * announced, opened in a modal or marked as read.
+ */
 export function useIsLocked(): boolean {
   return use(IsLockedContext);
 }

@@ -36,7 +36,7 @@ interface Push {
 
 const PushContext = createContext<Push | null>(null);
 
-/** Stops pushes at sign-out, also when the device is offline and the server has not been told. */
+/** Clears the user's notifications at sign-out, and stops new ones without waiting for the server. */
 function useUnregisterAtSignOut(): void {
   const { push } = useDeviceServices();
   const isSignedIn = useAuth().user !== null;

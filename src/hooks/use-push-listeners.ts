@@ -1,6 +1,6 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { ALERTS_KEY } from '@/api/alerts';
 import { getCompanyKey } from '@/api/companies';
@@ -8,6 +8,7 @@ import { ACCOUNT_SCOPE } from '@/api/query-client';
 import { WATCHES_KEY } from '@/api/watches';
 import { useAuth } from '@/context/auth';
 import { useDeviceServices } from '@/context/device-services';
+import { useIsLocked } from '@/context/lock-state';
 import { useOpenAlert } from '@/hooks/use-open-alert';
 import { parsePushPayload, type PushPayload } from '@/lib/push-payload';
 
@@ -16,12 +17,14 @@ function getAffectedQueryKeys(payload: PushPayload): QueryKey[] {
   return [ALERTS_KEY, WATCHES_KEY, getCompanyKey(payload.company_number)];
 }
 
-/** Refetches what a push is about, and opens its screen when it is tapped. */
+/** Refetches what a push is about, and opens its screen once it is tapped and the app unlocked. */
 export function usePushListeners(): void {
   const { push } = useDeviceServices();
   const { requireSignIn } = useAuth();
+  const isLocked = useIsLocked();
   const queryClient = useQueryClient();
   const openAlert = useOpenAlert();
+  const pendingTap = useRef<PushPayload>(null);
 
   function refetchAffectedQueries(payload: PushPayload): void {
     for (const queryKey of getAffectedQueryKeys(payload)) {
@@ -34,9 +37,10 @@ export function usePushListeners(): void {
     if (payload) refetchAffectedQueries(payload);
   });
 
-  const handleTap = useEffectEvent((data: unknown) => {
-    const payload = parsePushPayload(data);
-    if (!payload) return;
+  const openPendingTap = useEffectEvent(() => {
+    const payload = pendingTap.current;
+    if (!payload || isLocked) return;
+    pendingTap.current = null;
     if (payload.type === 'alert') {
       openAlert({ ...payload, id: payload.alert_id });
       return;
@@ -47,5 +51,13 @@ export function usePushListeners(): void {
   });
 
   useEffect(() => push.subscribeToPushes((data) => handlePush(data)), [push]);
-  useEffect(() => push.subscribeToTaps((data) => handleTap(data)), [push]);
+  useEffect(
+    () =>
+      push.subscribeToTaps((data) => {
+        pendingTap.current = parsePushPayload(data);
+        openPendingTap();
+      }),
+    [push],
+  );
+  useEffect(() => openPendingTap(), [isLocked]);
 }
