@@ -43,15 +43,9 @@ async function saveWatchChange(change: WatchChange): Promise<WatchChange> {
   return change;
 }
 
-interface WatchChangeCallbacks {
-  onSaved: (change: WatchChange) => void;
-  onFailed: (error: ApiError, change: WatchChange) => void;
-}
-
-export function useChangeWatch({
-  onSaved,
-  onFailed,
-}: WatchChangeCallbacks): (change: WatchChange) => void {
+export function useChangeWatch(
+  onFailed: (error: ApiError, change: WatchChange) => void,
+): (change: WatchChange) => void {
   const queryClient = useQueryClient();
   const { mutate } = useMutation({
     mutationKey: WATCHES_KEY,
@@ -59,7 +53,6 @@ export function useChangeWatch({
     scope: { id: 'watches' },
     mutationFn: saveWatchChange,
     onSuccess: async (change) => {
-      onSaved(change);
       // A fetch that began before the change would bring the old list back.
       await queryClient.cancelQueries({ queryKey: WATCHES_KEY });
       queryClient.setQueryData<Watchlist>(

@@ -40,6 +40,12 @@ async function waitForRegistration(page: Page, action: () => Promise<unknown>) {
   await registration;
 }
 
+async function followCompany(page: Page) {
+  const reply = page.waitForResponse((response) => response.request().method() === 'PUT');
+  await getButton(page, 'Follow').click();
+  await reply;
+}
+
 test('following while signed out opens Sign In, then adds the company', async ({ page }) => {
   const number = await addCompany('HERON PRINT LTD');
   const email = createEmail();
@@ -67,7 +73,7 @@ test('a follow on one device appears on another after a refresh', async ({ page,
   await expect(otherPage.getByText('Follow a company to get alerts')).toBeVisible();
 
   await page.goto(`/company/${number}`);
-  await getButton(page, 'Follow').click();
+  await followCompany(page);
   await getButton(page, 'Not now').click();
   // A browser has no pull-to-refresh, and returning to the tab makes the same request.
   await openTab(otherPage, 'Search');
@@ -122,7 +128,7 @@ test('a streamed change sends a push that opens the profile', async ({ page }) =
   const { token } = await signIn(page);
   const number = await addCompany('"><B>OAK</B> & ASH LTD');
   await page.goto(`/company/${number}`);
-  await getButton(page, 'Follow').click();
+  await followCompany(page);
   page.once('dialog', (prompt) => prompt.accept());
   await waitForRegistration(page, () => getButton(page, 'Turn on notifications').click());
   await getButton(page, 'Back').click();

@@ -83,6 +83,14 @@ it('gives a reason before the system prompt, then registers the device', async (
   expect(api.getRequests('POST /devices').at(-1)?.body.push_token).toBe('push-token');
 });
 
+it('offers notifications at the press, before the user can open a sheet', async () => {
+  await renderProfile({ [FOLLOW_ROUTE]: createHeldRoute().handler }, 'requestable');
+
+  await pressButton('Follow');
+
+  expect(screen.getByText('Turn on notifications')).toBeOnTheScreen();
+});
+
 it('does not offer notifications again after Not now', async () => {
   const { services } = await renderProfile({}, 'requestable');
   await pressButton('Follow');

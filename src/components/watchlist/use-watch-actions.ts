@@ -14,15 +14,16 @@ interface WatchActions {
 export function useWatchActions(): WatchActions {
   const showSnackbar = useSnackbar();
   const { offerNotifications } = usePush();
-  const changeWatch = useChangeWatch({
-    onSaved: ({ action }) => {
-      if (action === 'follow') void offerNotifications('follow');
-    },
-    onFailed: (error, { action }) => {
-      playHaptic('error');
-      showSnackbar({ message: `Couldn't ${action} this company. ${error.message}` });
-    },
+  const changeWatch = useChangeWatch((error, { action }) => {
+    playHaptic('error');
+    showSnackbar({ message: `Couldn't ${action} this company. ${error.message}` });
   });
+
+  function follow(watch: Watch): void {
+    changeWatch({ action: 'follow', watch, index: 0 });
+    // Not after the reply: by then a sheet may be open, and iOS cannot show a dialog over it.
+    void offerNotifications('follow');
+  }
 
   function removeWithUndo(watch: Watch, index: number): void {
     changeWatch({ action: 'unfollow', watch });
@@ -33,7 +34,7 @@ export function useWatchActions(): WatchActions {
   }
 
   return {
-    follow: (watch) => changeWatch({ action: 'follow', watch, index: 0 }),
+    follow,
     unfollow: (watch) => changeWatch({ action: 'unfollow', watch }),
     removeWithUndo,
   };

@@ -15,8 +15,8 @@ it.each([
 });
 
 it.each([
-  [{ week_change_count: 5, week_company_count: 3 }, '5 changes at 3 companies'],
-  [{ week_change_count: 1, week_company_count: 1 }, '1 change at 1 company'],
+  [{ week_change_count: 5, week_company_count: 3 }, '5 changes at 3\u00a0companies'],
+  [{ week_change_count: 1, week_company_count: 1 }, '1 change at 1\u00a0company'],
   [{}, 'No changes'],
   [{ is_behind: true }, 'No changes yet'],
 ])('describes the week of %j', (fields, expected) => {

@@ -15,7 +15,8 @@ export function describeWeek(summary: WatchlistSummary): string {
   // "No changes" is a promise, which a delayed check cannot make.
   if (summary.week_change_count === 0) return summary.is_behind ? 'No changes yet' : 'No changes';
   const companies = formatCount(summary.week_company_count, 'company', 'companies');
-  return `${formatCount(summary.week_change_count, 'change')} at ${companies}`;
+  // A no-break space keeps the count with its noun when the headline wraps.
+  return `${formatCount(summary.week_change_count, 'change')} at ${companies.replace(' ', '\u00a0')}`;
 }
 
 /** "Just now", "4 min ago" or "Not yet" */
