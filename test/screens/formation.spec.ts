@@ -190,5 +190,5 @@ test('payment', async ({ page }) => {
   await setPaymentOutcome(order.id, 'timeout_after_charge');
   await failRequests(page, /\/payment\/refresh$/);
   await getButton(page, 'Pay £118').click();
-  await captureText(page, 'waiting to hear', 'payment-pending');
+  await captureText(page, 'confirming your payment', 'payment-pending');
 });

@@ -45,9 +45,8 @@ class NameRequirement:
 
 def normalize_company_name(text: str) -> str:
     """Return `text` as it would be filed: composed accents, plain hyphens, single spaces."""
-    composed = unicodedata.normalize("NFC", text).translate(DASHES)
-    visible = "".join(char for char in composed if unicodedata.category(char) != "Cf")
-    return collapse_whitespace(visible)
+    visible = "".join(char for char in text if unicodedata.category(char) != "Cf")
+    return collapse_whitespace(unicodedata.normalize("NFC", visible).translate(DASHES))
 
 
 def get_ending_error(name: str) -> str | None:

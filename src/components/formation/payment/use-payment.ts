@@ -8,7 +8,7 @@ import { useDeviceServices } from '@/context/device-services';
 import { hasOpenPayment } from '@/lib/formation/steps';
 import { playHaptic } from '@/lib/haptics';
 
-export const PAYMENT_POLL_INTERVAL_MS = 5000;
+const PAYMENT_POLL_INTERVAL_MS = 5000;
 
 interface PaymentFlow {
   activeAction: 'pay' | 'cancel' | null;

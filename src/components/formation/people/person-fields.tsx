@@ -49,7 +49,7 @@ export function NameFields({ form, person }: PersonFieldsProps): ReactElement {
         label="Last name"
         autoComplete="family-name"
       />
-      {person.roles?.includes('director') && (
+      {(person.roles?.includes('director') || person.former_names !== '') && (
         <AnswerField
           form={form}
           name="people.0.former_names"

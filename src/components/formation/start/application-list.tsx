@@ -17,13 +17,14 @@ import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { formatDay, joinDetails } from '@/lib/format';
 import { ORDER_STATE_BADGES, PACKAGE_NAMES } from '@/lib/formation/labels';
 import { STEPS } from '@/lib/formation/steps';
+import { getCompanyName } from '@/lib/orders/labels';
 
 /** More would push the packages off the screen. */
 const COLLAPSED_ROW_COUNT = 3;
 
 function ApplicationRow({ order }: { order: OrderSummary }): ReactElement {
   const badge = ORDER_STATE_BADGES[order.state];
-  const name = order.proposed_name || 'Unnamed company';
+  const name = getCompanyName(order);
   const isDraft = order.state === 'draft';
   const stepNumber = STEPS.indexOf(order.first_incomplete_step ?? 'payment') + 1;
   const progress = isDraft

@@ -28,7 +28,7 @@ function PaymentStatusBanner({ payment }: { payment: Payment | null }): ReactNod
         <Banner
           tone="warning"
           icon="time"
-          message="We’re waiting to hear whether your payment went through. You won’t be charged twice."
+          message="We’re confirming your payment. You won’t be charged twice."
         />
       );
     case 'action_required':
