@@ -123,3 +123,28 @@ test('a chat of 5,000 messages mounts a bounded number of rows', async ({ page }
   await expect(getRow(page, 'Message 5000')).toBeInViewport();
   expect(Math.max(...rowCounts)).toBeLessThan(60);
 });
+
+test('dragging a photo down closes it', async ({ page }) => {
+  await page.goto((await createChat(page)).url);
+  await attachPhoto(page);
+  await getButton(page, 'Send').click();
+  await expect(getRows(page)).toContainText('Sent');
+  await getButton(page, 'View photo').click();
+  await expect(getButton(page, 'Zoom in or out')).toBeVisible();
+
+  await page.mouse.move(195, 400);
+  await page.mouse.down();
+  await page.mouse.move(195, 700, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('an agent goes from a chat to its application', async ({ page }) => {
+  const chat = await createChat(page);
+  await openChatAsAgent(page, chat.url);
+
+  await getButton(page, 'View application').click();
+
+  await expect(page).toHaveURL(`/agent/${chat.id}`);
+});

@@ -4,13 +4,14 @@ import {
   getRow,
   HISTORY_PATH,
   interceptSocket,
+  openChatAsAgent,
   openSeededChat,
   sendMessage,
 } from '../e2e/support/chat';
 import { expect, test } from '../e2e/support/fixtures';
 import { getButton, getField } from '../e2e/support/formation';
 import { failRequests, goOffline, stallRequests } from '../e2e/support/network';
-import { AGENT_EMAIL } from '../e2e/support/session';
+import { AGENT_EMAIL, callApi } from '../e2e/support/session';
 import { captureScreen } from './capture';
 
 const LONG_NAME = `${'The Very Long Established Pottery And Ceramics '.repeat(3)}Of Stoke Limited`;
@@ -83,4 +84,12 @@ test('chat without access', async ({ page }) => {
   await page.goto(UNKNOWN_CHAT_URL);
   await expect(page.getByText('No chat here')).toBeVisible();
   await captureScreen(page, 'chat-not-found');
+});
+
+test('chat that is closed', async ({ page }) => {
+  const { url, token } = await createChat(page);
+  await callApi('DELETE', '/me', { token });
+  await openChatAsAgent(page, url);
+  await expect(page.getByText('This chat is closed')).toBeVisible();
+  await captureScreen(page, 'chat-closed');
 });

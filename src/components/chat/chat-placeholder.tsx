@@ -41,7 +41,7 @@ export function ChatPlaceholder({ state, onRetry }: ChatPlaceholderProps): React
 
   function renderContent(): ReactElement {
     if (syncError?.status === 404) {
-      const message = 'A chat opens once your application is paid for.';
+      const message = 'A chat opens after you pay for an application.';
       return <EmptyView icon="chatbubbles" tone="neutral" title="No chat here" message={message} />;
     }
     if (details?.is_closed) {
