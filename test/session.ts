@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { FakeRoutes } from './fake-api';
 import type { createFakeServices } from './services';
 
@@ -23,6 +25,7 @@ export async function storeSession(
     'session',
     JSON.stringify({ token: 'test-token', user }),
   );
+  await AsyncStorage.setItem('has-signed-in', 'true');
   return { 'GET /me': user };
 }
 

@@ -1,13 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from 'expo-router/testing-library';
 
 import { createAccountStorage } from '@/lib/account-storage';
+import { readRecentCompanies, writeRecentCompanies } from '@/lib/recent-companies';
 import { changeAppState } from '@test/app-state';
 import { ErrorReply, NO_CONNECTION, type FakeRoutes } from '@test/fake-api';
 import { pressButton } from '@test/press-button';
 import { advanceTime, renderApp } from '@test/render-app';
 import { createFakeServices } from '@test/services';
-import { buildUser } from '@test/session';
+import { buildUser, storeSession } from '@test/session';
 
 const user = buildUser();
 
@@ -63,13 +65,20 @@ it('picks up and stores a new role on return to the app', async () => {
   expect(JSON.parse(services.security.secureStore.items.get('session')!).user.role).toBe('agent');
 });
 
-it("revokes the token and empties the device's secure store at sign-out", async () => {
-  const { api, services } = await renderSettings({ 'POST /auth/sign-out': null });
-  await createAccountStorage(services.security.secureStore).setItem('unsent', 'Hello');
+it('revokes the token at sign-out', async () => {
+  const { api } = await renderSettings({ 'POST /auth/sign-out': null });
 
   await signOut();
 
   expect(api.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer test-token');
+});
+
+it("empties the device's secure store at sign-out", async () => {
+  const { services } = await renderSettings({ 'POST /auth/sign-out': null });
+  await createAccountStorage(services.security.secureStore).setItem('unsent', 'Hello');
+
+  await signOut();
+
   expect(services.security.secureStore.items.size).toBe(0);
 });
 
@@ -83,5 +92,27 @@ it('signs out while offline, and revokes the token once back online', async () =
   act(() => onlineManager.setOnline(true));
   await advanceTime(50);
 
+  expect(api.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer test-token');
+});
+
+it('forgets the recently viewed companies at sign-out', async () => {
+  const status = { key: 'active', label: 'Active', tone: 'success' } as const;
+  await writeRecentCompanies([{ number: '08412207', name: 'ACME LTD', town: null, status }]);
+  await renderSettings();
+
+  await signOut();
+
+  expect(await readRecentCompanies()).toEqual([]);
+});
+
+it('revokes and removes a session that the keychain kept through a reinstall', async () => {
+  const services = createFakeServices();
+  await storeSession(services, user);
+  await createAccountStorage(services.security.secureStore).setItem('unsent', 'Hello');
+  await AsyncStorage.clear();
+
+  const { api } = await renderApp({ services, routes: { 'POST /auth/sign-out': null } });
+
+  expect(services.security.secureStore.items.size).toBe(0);
   expect(api.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer test-token');
 });

@@ -17,6 +17,7 @@ import { ACCOUNT_SCOPE } from '@/api/query-client';
 import { useDeviceServices } from '@/context/device-services';
 import { useSnackbar } from '@/context/snackbar';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useUpdateRecentCompanies } from '@/hooks/use-recent-companies';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { createAccountStorage, type AccountStorage } from '@/lib/account-storage';
 import { createSessionStore, type SessionStore } from '@/lib/session-store';
@@ -48,6 +49,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
+  const updateRecentCompanies = useUpdateRecentCompanies();
   const [accountStorage] = useState(() => createAccountStorage(secureStore));
   const [sessionStore] = useState(() => createSessionStore(secureStore));
   const [session, setSession] = useState<Session | null>();
@@ -59,6 +61,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
   async function endSession(): Promise<void> {
     setApiSession(null);
     setSession(null);
+    updateRecentCompanies(() => []);
     await sessionStore.removeSession();
   }
 
@@ -73,6 +76,8 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   async function startSession(newSession: Session): Promise<void> {
+    // The last chance to send the previous token: from here on, requests carry the new one.
+    await revokeSignedOutToken(sessionStore);
     await sessionStore.saveSession(newSession);
     applySession(newSession);
     void queryClient.resetQueries({ queryKey: [ACCOUNT_SCOPE] });
@@ -97,7 +102,10 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
 
   const handleSessionRead = useEffectEvent(applySession);
   useEffect(() => {
-    void sessionStore.readSession().then((storedSession) => handleSessionRead(storedSession));
+    void sessionStore
+      .readSession()
+      .catch(() => null)
+      .then((storedSession) => handleSessionRead(storedSession));
   }, [sessionStore]);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import type { Session } from '@/api/generated';
@@ -6,6 +7,8 @@ import { readStoredValue } from '@/lib/stored-value';
 
 const SESSION_KEY = 'session';
 const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
+/** In AsyncStorage, which an uninstall erases. The iOS keychain keeps its items. */
+const HAS_SIGNED_IN_KEY = 'has-signed-in';
 
 // Give a new field a default, or the update that adds it signs every user out.
 const sessionSchema = z.object({
@@ -22,6 +25,7 @@ const sessionSchema = z.object({
 }) satisfies z.ZodType<Session>;
 
 export interface SessionStore {
+  /** Signs out a session that an earlier installation left behind, and returns null for it. */
   readSession(): Promise<Session | null>;
   saveSession(session: Session): Promise<void>;
   removeSession(): Promise<void>;
@@ -32,12 +36,30 @@ export interface SessionStore {
 }
 
 export function createSessionStore(store: KeyValueStore): SessionStore {
+  const removeSession = (): Promise<void> => store.removeItem(SESSION_KEY);
+  const saveUnrevokedToken = (token: string): Promise<void> =>
+    store.setItem(UNREVOKED_TOKEN_KEY, JSON.stringify(token));
+
+  async function readSession(): Promise<Session | null> {
+    const session = await readStoredValue(store, SESSION_KEY, sessionSchema);
+    const hasSignedIn = await readStoredValue(AsyncStorage, HAS_SIGNED_IN_KEY, z.boolean());
+    if (!session || hasSignedIn) return session;
+    await saveUnrevokedToken(session.token);
+    await removeSession();
+    return null;
+  }
+
+  async function saveSession(session: Session): Promise<void> {
+    await AsyncStorage.setItem(HAS_SIGNED_IN_KEY, 'true');
+    await store.setItem(SESSION_KEY, JSON.stringify(session));
+  }
+
   return {
-    readSession: () => readStoredValue(store, SESSION_KEY, sessionSchema),
-    saveSession: (session) => store.setItem(SESSION_KEY, JSON.stringify(session)),
-    removeSession: () => store.removeItem(SESSION_KEY),
+    readSession,
+    saveSession,
+    removeSession,
     readUnrevokedToken: () => readStoredValue(store, UNREVOKED_TOKEN_KEY, z.string()),
-    saveUnrevokedToken: (token) => store.setItem(UNREVOKED_TOKEN_KEY, JSON.stringify(token)),
+    saveUnrevokedToken,
     removeUnrevokedToken: () => store.removeItem(UNREVOKED_TOKEN_KEY),
   };
 }

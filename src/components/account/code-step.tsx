@@ -70,7 +70,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
       </View>
       <ActionButton
         label="Sign in"
-        disabled={code.length < CODE_LENGTH}
+        disabled={code.length < CODE_LENGTH || isCodeRefused}
         isLoading={verification.isPending}
         onPress={() => verifyCode(code)}
       />

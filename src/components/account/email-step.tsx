@@ -36,7 +36,7 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
     <SignInLayout
       emblem={<Logo size={72} />}
       title="Sign in to Duly"
-      description="Follow companies, get alerts and form your own. New here? The same steps create your account."
+      description="New here? The same steps create your account."
       footer={
         <>
           {error && !fieldError && (

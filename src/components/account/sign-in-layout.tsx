@@ -42,5 +42,5 @@ export function SignInLayout({
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm, paddingBottom: SPACING.md },
-  emblem: { height: 104, alignItems: 'center', justifyContent: 'center' },
+  emblem: { height: 104, marginBottom: SPACING.xs, alignItems: 'center', justifyContent: 'center' },
 });

@@ -29,8 +29,8 @@ async function enterCode(text: string) {
   await advanceTime(50);
 }
 
-it('signs in with a pasted code, stores the token and returns to the previous screen', async () => {
-  const { api, services, view } = await requestCode();
+it('submits a pasted code without its space', async () => {
+  const { api } = await requestCode();
 
   await enterCode('482 915');
 
@@ -38,7 +38,21 @@ it('signs in with a pasted code, stores the token and returns to the previous sc
     email: user.email,
     code: '482915',
   });
+});
+
+it('keeps the token in the secure store', async () => {
+  const { services } = await requestCode();
+
+  await enterCode('482915');
+
   expect(services.security.secureStore.items.get('session')).toContain('new-token');
+});
+
+it('returns to the previous screen after signing in', async () => {
+  const { view } = await requestCode();
+
+  await enterCode('482915');
+
   expect(view.getPathname()).toBe('/settings');
 });
 
@@ -99,4 +113,33 @@ it('accepts an earlier code once no more can be sent', async () => {
   await enterCode('482915');
 
   expect(view.getPathname()).toBe('/settings');
+});
+
+it('does not spend another attempt on a refused code', async () => {
+  const { api } = await requestCode({ 'POST /auth/verify': WRONG_CODE });
+  await enterCode('111111');
+
+  await pressButton('Sign in');
+
+  expect(api.getRequests('POST /auth/verify')).toHaveLength(1);
+});
+
+it('stays signed in at the next launch', async () => {
+  const { services, view } = await requestCode();
+  await enterCode('482915');
+  view.unmount();
+
+  await renderApp({ url: '/settings', services });
+
+  expect(screen.getByText(user.email)).toBeOnTheScreen();
+});
+
+it("revokes the previous user's token if their sign-out could not", async () => {
+  const { api, services } = await requestCode({ 'POST /auth/sign-out': null });
+  services.security.secureStore.items.set('unrevoked-token', JSON.stringify('old-token'));
+
+  await enterCode('482915');
+
+  const requests = api.getRequests('POST /auth/sign-out');
+  expect(requests.map(({ headers }) => headers.Authorization)).toEqual(['Bearer old-token']);
 });

@@ -39,7 +39,7 @@ export function LockScreen({ onUnlock, onTurnOff }: LockScreenProps): ReactEleme
   );
 }
 
-function describeResult(
+function describeUnlockResult(
   result: UnlockResult | undefined,
   method: UnlockMethod,
   usedPasscode: boolean,
@@ -73,7 +73,7 @@ function UnlockPrompt({ method, onUnlock }: UnlockPromptProps): ReactElement {
   }, [isIdle, hasBiometrics, requestUnlock]);
 
   const result = attempt.isError ? 'failed' : attempt.data;
-  const message = describeResult(result, method, attempt.variables === true);
+  const message = describeUnlockResult(result, method, attempt.variables === true);
   const canRetryBiometrics = hasBiometrics && result !== 'locked_out';
   return (
     <LockLayout title={TITLE} message={message}>

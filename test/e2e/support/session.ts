@@ -58,10 +58,10 @@ export async function signIn(page: Page, email = createEmail()) {
   // The preview answers every path with the app, so the storage is written from an empty page.
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
-  await page.evaluate(
-    (text) => localStorage.setItem('secure.session', text),
-    JSON.stringify(session),
-  );
+  await page.evaluate((text) => {
+    localStorage.setItem('secure.session', text);
+    localStorage.setItem('has-signed-in', 'true');
+  }, JSON.stringify(session));
   return session;
 }
 
