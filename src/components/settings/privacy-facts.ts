@@ -14,7 +14,7 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'search',
           title: 'Searches',
-          text: "Results are saved for everyone's use, and aren't linked to your account. Your network address is used briefly to limit how often the register is asked.",
+          text: "Results are saved for about a day, for everyone's use, and aren't linked to your account. Your network address is used briefly to limit how often the register is asked.",
         },
         {
           icon: 'person',
@@ -34,7 +34,12 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'briefcase',
           title: 'Paid applications',
-          text: `We have to keep these and their identity evidence by law. If you delete your account, they're unlinked from it, then erased ${erasureTime}. Directors' personal codes are encrypted, and erased when an application ends.`,
+          text: `The law makes us keep these, even if you delete your account. People's details and ID photos are erased ${erasureTime}. The rest is erased then too, unless you still have your account.`,
+        },
+        {
+          icon: 'shield-checkmark',
+          title: "Directors' personal codes",
+          text: 'These are encrypted, and erased when the application ends.',
         },
         {
           icon: 'chatbubbles',
@@ -54,12 +59,12 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'lock-closed',
           title: 'Removed when you sign out',
-          text: 'Your sign-in and any unsent messages or edits, which are encrypted, and the saved copy of your watchlist and alerts.',
+          text: 'Your sign-in and unsent text, which are encrypted. Unsent images, recently viewed companies and the saved copy of your watchlist and alerts.',
         },
         {
           icon: 'phone-portrait',
           title: 'Kept when you sign out',
-          text: 'Your theme, the lock setting and recently viewed companies. Saved search results and company records, for use offline. A copy of the last PDF you shared.',
+          text: 'Your theme and the lock setting. Saved search results and company records, for use offline. A copy of the last PDF you shared.',
         },
         {
           icon: 'finger-print',
@@ -84,7 +89,7 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'paper-plane',
           title: 'Delivery and payment',
-          text: 'Our email provider delivers your codes, Apple or Google delivers notifications, and our payment provider takes your payment.',
+          text: 'Our email provider delivers your codes, and our payment provider takes your payment. Apple or Google delivers notifications, which name the company but never quote your chat.',
         },
       ],
     },

@@ -22,7 +22,7 @@ export function SecuritySection(): ReactElement {
       icon: 'log-out-outline',
       title: 'Sign out?',
       message:
-        'This device will stop getting alerts, and any unsent messages or edits will be lost. Your watchlist and applications stay in your account.',
+        'Alerts stop on this device, and unsent messages or edits are lost. Everything else stays in your account.',
       confirmLabel: 'Sign out',
     });
     if (!isConfirmed) return;
