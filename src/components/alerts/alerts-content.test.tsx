@@ -119,3 +119,11 @@ it('says when the device has no push token', async () => {
 
   expect(screen.getByText(/This device can't get notifications/)).toBeOnTheScreen();
 });
+
+it('says so when every alert type is turned off', async () => {
+  const alert_prefs = { status: false, filings: false, officers: false };
+
+  await renderAlerts({ 'GET /me': buildUser({ alert_prefs }) });
+
+  expect(screen.getByText(/turned off every kind of alert/)).toBeOnTheScreen();
+});

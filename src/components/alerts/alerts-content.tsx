@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { useWatchlist } from '@/api/watches';
 import { AlertList } from '@/components/alerts/alert-list';
+import { AlertsOffBanner } from '@/components/alerts/alerts-off-banner';
 import { NotificationBanner } from '@/components/alerts/notification-banner';
 import { EmptyView } from '@/components/ui/empty-view';
 import { ErrorView } from '@/components/ui/error-view';
@@ -47,6 +48,7 @@ export function AlertsContent({ query }: AlertsContentProps): ReactElement {
     );
   }
 
+  const hasAlertTypeOn = Object.values(user.alert_prefs).includes(true);
   const banners = (
     <>
       <SavedDataBanner
@@ -56,7 +58,7 @@ export function AlertsContent({ query }: AlertsContentProps): ReactElement {
         onRetry={refetch}
       />
       {watchlist?.summary.is_behind && <CheckDelayBanner />}
-      <NotificationBanner />
+      {hasAlertTypeOn ? <NotificationBanner /> : <AlertsOffBanner />}
     </>
   );
   if (feed.alerts.length === 0) {
