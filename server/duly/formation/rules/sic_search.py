@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from difflib import get_close_matches
 from functools import cache
 
 from duly.formation.rules.data_files import read_data_lines
@@ -12,8 +13,14 @@ MAX_RESULT_COUNT = 30
 MAX_WORD_COUNT = 16
 # Offered before anything is typed: the first lines of the keyword file.
 SUGGESTION_COUNT = 8
-STOP_WORDS = frozenset({"A", "AN", "AND", "FOR", "I", "IN", "MY", "OF", "OR", "THE", "TO", "WE"})
+STOP_WORDS = frozenset(
+    {"A", "AM", "AN", "AND", "FOR", "I", "IN", "MY", "OF", "ON", "OR", "THE", "TO", "WE", "WITH"}
+    # These could describe any trade.
+    | {"BUSINESS", "COMPANY", "FIRM", "FREELANCE", "MAKE", "MAKER", "MAKING", "RUN", "SMALL"}
+)
+SILENT_E_PATTERN = re.compile(r"(\w[AEIOU][^AEIOUSWXY])(?:ING|ERS?|ES?)")
 SUFFIX_PATTERN = re.compile(r"(?<=\w{3})(?:ING|ERS?|IES|ES|[EY]|(?<!S)S)$")
+MIN_SPELLING_SIMILARITY = 0.8
 PHRASE_SCORE = 6
 KEYWORD_SCORE = 4
 TITLE_SCORE = 3
@@ -42,7 +49,9 @@ def split_words(text: str) -> list[str]:
 
 
 def stem_word(word: str) -> str:
-    """Reduce PLUMBER, PLUMBERS and PLUMBING to PLUMB."""
+    """Reduce PLUMBER, PLUMBERS and PLUMBING to PLUMB, and CARER to CARE rather than CAR."""
+    if match := SILENT_E_PATTERN.fullmatch(word):
+        return f"{match[1]}E"
     return SUFFIX_PATTERN.sub("", word)
 
 
@@ -85,16 +94,30 @@ def score_entry(entry: IndexEntry, words: list[str]) -> tuple[int, int]:
     return len(scores), sum(scores) + (PHRASE_SCORE if is_phrase else 0)
 
 
-def search_sic_codes(query: str) -> list[SicCode]:
-    """Return the codes that match the most words of `query`, closest first."""
-    # Statistical tables print 62012 as 62.01/2.
-    words = split_words(re.sub(r"(?<=\d)[./ ](?=\d)", "", query))[:MAX_WORD_COUNT]
-    if not words:
-        return [entry.sic_code for entry in build_index()[:SUGGESTION_COUNT]]
+def find_matches(words: list[str]) -> list[SicCode]:
+    """Return the codes that match the most of `words`, closest first."""
     scores = {entry.sic_code: score_entry(entry, words) for entry in build_index()}
     required_count = max(1, *(match_count for match_count, _ in scores.values()))
     matches = [code for code, (match_count, _) in scores.items() if match_count == required_count]
     return sorted(matches, key=scores.__getitem__, reverse=True)[:MAX_RESULT_COUNT]
+
+
+def correct_spelling(words: list[str]) -> list[str]:
+    """Return the indexed word that is closest to each of `words`, where one is close enough."""
+    vocabulary = {word for entry in build_index() for word in entry.words if word.isalpha()}
+    return [
+        match
+        for word in words
+        for match in get_close_matches(word, vocabulary, n=1, cutoff=MIN_SPELLING_SIMILARITY)
+    ]
+
+
+def search_sic_codes(query: str) -> list[SicCode]:
+    # Statistical tables print 62012 as 62.01/2.
+    words = split_words(re.sub(r"(?<=\d)[./ ](?=\d)", "", query))[:MAX_WORD_COUNT]
+    if not words:
+        return [entry.sic_code for entry in build_index()[:SUGGESTION_COUNT]]
+    return find_matches(words) or find_matches(correct_spelling(words))
 
 
 def get_sic_code(code: str) -> SicCode | None:

@@ -29,6 +29,16 @@ def search_codes(query):
         ("window cleaning", "81221"),
         ("dormant", "99999"),
         ("growing rice", "01120"),
+        ("cleaning business", "81210"),
+        ("small catering company", "56210"),
+        ("holding company", "64209"),
+        ("candle making", "32990"),
+        ("care agency", "88100"),
+        ("car sales", "45112"),
+        ("tiling", "43330"),
+        ("sparky", "43210"),
+        ("plummer", "43220"),
+        ("resturant", "56101"),
         ("62.01/2", "62012"),
     ],
 )
@@ -40,6 +50,14 @@ def test_search_sic_codes_finds_every_code_by_number():
     codes = list(get_sic_titles())
     assert len(codes) == 731
     assert [search_codes(code) for code in codes] == [[code] for code in codes]
+
+
+def test_search_sic_codes_does_not_match_car_for_care():
+    assert "45112" not in search_codes("care")
+
+
+def test_search_sic_codes_does_not_correct_an_unknown_number():
+    assert search_codes("62013") == []
 
 
 def test_search_sic_codes_matches_a_number_prefix():
