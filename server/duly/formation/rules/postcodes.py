@@ -27,7 +27,10 @@ POSTCODE_PATTERN = re.compile(
 MAX_POSTCODE_LENGTH = 7
 LOOKALIKE_CHARACTERS = {"0": "0O", "O": "O0", "1": "1I", "I": "I1"}
 PO_BOX_PATTERN = re.compile(
-    r"\b(?:P\W*[O0]|POST(?:AL)?(?:\W*OFFICE)?)\W*BOX(?![A-Z])|\bBLWCH POST\b|^\W*BOX\W*\d", re.I
+    r"\b(?:P\W*[O0]|POST\W*OFFICE)\W*BOX(?![A-Z])|\bBLWCH POST\b"
+    # These need a number after them: Postbox Cottage and Box Lane are street addresses.
+    r"|(?:\bPOST(?:AL)?\W*BOX|\bP\.?O\.?B|^\W*BOX)\W*(?:NO\W*)?\d",
+    re.I,
 )
 
 NON_UK_AREAS = {"JE": "Jersey", "GY": "Guernsey", "IM": "the Isle of Man", "GX": "Gibraltar"}

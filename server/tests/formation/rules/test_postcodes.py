@@ -60,12 +60,31 @@ def test_get_jurisdictions_lists_the_default_first(postcode, expected):
 
 
 @pytest.mark.parametrize(
-    "text", ["PO Box 12", "p.o. box 12", "POBox12", "Unit 1, Post Office Box 4", "Box 77"]
+    "text",
+    [
+        "PO Box 12",
+        "p.o. box 12",
+        "POBox12",
+        "Unit 1, Post Office Box 4",
+        "Box 77",
+        "Post Box No. 9",
+        "P.O.B. 31",
+    ],
 )
 def test_is_po_box_detects_each_spelling(text):
     assert is_po_box(text)
 
 
-@pytest.mark.parametrize("text", ["12 Box Lane", "Expo Box Studios", "Post Office Road", "Boxley"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "12 Box Lane",
+        "Expo Box Studios",
+        "Post Office Road",
+        "Boxley",
+        "Postbox Cottage",
+        "3 Post Box Lane",
+    ],
+)
 def test_is_po_box_accepts_street_address(text):
     assert not is_po_box(text)
