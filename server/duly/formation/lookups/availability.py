@@ -9,8 +9,8 @@ from redis import RedisError
 
 from duly.core.redis import get_redis
 from duly.formation.choices import NameStatus
-from duly.formation.rules.names import normalize_company_name
 from duly.formation.rules.same_as import is_same_name
+from duly.formation.rules.text import normalize_text
 from duly.register.client import RegisterClient
 from duly.register.errors import RegisterError
 from duly.register.quota import Priority
@@ -77,9 +77,7 @@ def check_name_availability(
     `refresh` ignores a cached answer. `client_id` identifies whose limit the requests count to.
     """
     try:
-        return fetch_availability(
-            normalize_company_name(name), client_id=client_id, refresh=refresh
-        )
+        return fetch_availability(normalize_text(name), client_id=client_id, refresh=refresh)
     except (RegisterError, RedisError) as error:
         logger.warning("name not checked", extra={"error": type(error).__name__})
         return NameAvailability(NameStatus.NOT_CHECKED)

@@ -4,13 +4,9 @@ from dataclasses import dataclass
 
 from duly.formation.choices import NameStatus
 from duly.formation.lookups.availability import NameAvailability, check_name_availability
-from duly.formation.rules.names import (
-    NameRequirement,
-    check_name_requirements,
-    get_name_error,
-    normalize_company_name,
-)
+from duly.formation.rules.names import NameRequirement, check_name_requirements, get_name_error
 from duly.formation.rules.sensitive_words import find_sensitive_words
+from duly.formation.rules.text import normalize_text
 from duly.register.records import CompanySummary
 
 NAME_TAKEN_MESSAGE = "The register treats this as the same as an existing name."
@@ -29,7 +25,7 @@ class NameCheck:
 
 
 def check_name(text: str, *, client_id: str) -> NameCheck:
-    name = normalize_company_name(text)
+    name = normalize_text(text)
     error = get_name_error(name)
     availability = (
         NameAvailability(NameStatus.NOT_CHECKED)

@@ -2,10 +2,9 @@
 
 import re
 import string
-import unicodedata
 from dataclasses import dataclass
 
-from duly.formation.rules.text import collapse_whitespace, fold_text
+from duly.formation.rules.text import fold_text, normalize_text
 
 MAX_NAME_LENGTH = 160
 
@@ -20,8 +19,6 @@ PERMITTED_CHARACTERS = frozenset(
     + "ÀÁÂÃÄÅĀĂĄǺÆǼÇĆĈĊČÞĎÐÈÉÊËĒĔĖĘĚĜĞĠĢĤĦÌÍÎÏĨĪĬĮİĴĶĹĻĽĿŁÑŃŅŇŊ"
     + "ÒÓÔÕÖØŌŎŐǾŒŔŖŘŚŜŞŠŢŤŦÙÚÛÜŨŪŬŮŰŲŴẀẂẄỲÝŶŸŹŻŽ"
 )
-# Phone keyboards and word processors substitute these for the hyphen.
-DASHES = str.maketrans(dict.fromkeys("‐‑–—", "-"))
 
 ENDING_PATTERN = re.compile(r"(?:^| )(?:LIMITED|LTD)\.?$")
 OTHER_LEGAL_FORM_PATTERN = re.compile(
@@ -41,12 +38,6 @@ class NameRequirement:
     code: str
     description: str
     error: str | None
-
-
-def normalize_company_name(text: str) -> str:
-    """Return `text` as it would be filed: composed accents, plain hyphens, single spaces."""
-    visible = "".join(char for char in text if unicodedata.category(char) != "Cf")
-    return collapse_whitespace(unicodedata.normalize("NFC", visible).translate(DASHES))
 
 
 def get_ending_error(name: str) -> str | None:
@@ -83,7 +74,7 @@ def get_legal_form_error(name: str) -> str | None:
 
 
 def check_name_requirements(text: str) -> list[NameRequirement]:
-    name = normalize_company_name(text)
+    name = normalize_text(text)
     return [
         NameRequirement("ending", "End in Limited or Ltd", get_ending_error(name)),
         NameRequirement(

@@ -5,10 +5,18 @@ UNDECOMPOSED_LETTERS = str.maketrans(
     {"Æ": "AE", "Œ": "OE", "Ø": "O", "Ð": "D", "Đ": "D", "Þ": "D"}
     | {"Ħ": "H", "Ŀ": "L", "Ł": "L", "Ŋ": "N", "Ŧ": "T", "’": "'", "‘": "'"}
 )
+# Phone keyboards and word processors substitute these for the hyphen.
+DASHES = str.maketrans(dict.fromkeys("‐‑–—", "-"))
 
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+def normalize_text(text: str) -> str:
+    """Return `text` as it would be filed: composed accents, plain hyphens, single spaces."""
+    visible = "".join(char for char in text if unicodedata.category(char) != "Cf")
+    return collapse_whitespace(unicodedata.normalize("NFC", visible).translate(DASHES))
 
 
 def fold_text(text: str) -> str:

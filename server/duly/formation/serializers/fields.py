@@ -4,7 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from duly.core.errors import InvalidInputError
-from duly.formation.rules.names import normalize_company_name
+from duly.formation.rules.text import normalize_text
 
 
 class TextField(serializers.CharField):
@@ -17,8 +17,7 @@ class TextField(serializers.CharField):
         super().__init__(**{"required": False, "allow_blank": True, **kwargs})
 
     def run_validation(self, data: Any = serializers.empty) -> Any:
-        # All text goes to the register, so it is cleaned up as a company name is.
-        text = normalize_company_name(super().run_validation(data))
+        text = normalize_text(super().run_validation(data))
         try:
             return self.parse(text)
         except InvalidInputError as error:
