@@ -21,6 +21,7 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
   const { error } = request;
   const fieldError = error?.fieldErrors.email;
   const isBlank = email.trim() === '';
+  const enterCodeAction = { label: 'I have a code', onPress: () => onCodeSent(email.trim()) };
 
   function handleChange(text: string): void {
     if (error) request.reset();
@@ -44,6 +45,7 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
               tone={error.isOffline ? 'warning' : 'error'}
               icon={error.isOffline ? 'cloud-offline' : undefined}
               message={error.message}
+              action={error.code === 'too_many_codes' ? enterCodeAction : undefined}
             />
           )}
           <ActionButton
@@ -72,9 +74,6 @@ export function EmailStep({ email, onEmailChange, onCodeSent }: EmailStepProps):
         enterKeyHint="send"
         submitBehavior="submit"
       />
-      {error?.code === 'too_many_codes' && (
-        <TextButton label="I already have a code" onPress={() => onCodeSent(email.trim())} />
-      )}
       <TextButton label="How we use your data" onPress={() => router.push('/privacy')} />
     </SignInLayout>
   );

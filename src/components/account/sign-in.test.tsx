@@ -109,7 +109,7 @@ it('accepts an earlier code once no more can be sent', async () => {
     'POST /auth/request-code': new ErrorReply(429, 'too_many_codes', 'Try again in 40 minutes.'),
   });
 
-  await pressButton('I already have a code');
+  await pressButton('I have a code');
   await enterCode('482915');
 
   expect(view.getPathname()).toBe('/settings');

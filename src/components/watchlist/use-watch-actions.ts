@@ -16,7 +16,8 @@ export function useWatchActions(): WatchActions {
   const { offerNotifications } = usePush();
   const changeWatch = useChangeWatch((error, { action }) => {
     playHaptic('error');
-    showSnackbar({ message: `Couldn't ${action} this company. ${error.message}` });
+    const prefix = error.code === 'follow_limit_reached' ? '' : `Couldn't ${action} this company. `;
+    showSnackbar({ message: `${prefix}${error.message}` });
   });
 
   function follow(watch: Watch): void {
