@@ -2,6 +2,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import { answerUnlockPrompts } from '../e2e/support/lock';
 import { failRequests, goOffline, stallRequests } from '../e2e/support/network';
 import {
+  callApi,
   createEmail,
   FOUNDER_EMAIL,
   getWrongCode,
@@ -10,6 +11,8 @@ import {
   submitEmail,
 } from '../e2e/support/session';
 import { captureScreen } from './capture';
+
+const CODES_PER_HOUR = 5;
 
 test('sign in', async ({ page }) => {
   await page.goto('/sign-in');
@@ -34,6 +37,17 @@ test('sign in', async ({ page }) => {
   await page.getByLabel('6-digit code').fill(getWrongCode(await readLatestCode(email)));
   await expect(page.getByText("That code isn't right.")).toBeVisible();
   await captureScreen(page, 'sign-in-wrong-code');
+});
+
+test('sign in past the limit of codes', async ({ page }) => {
+  const email = createEmail();
+  for (let count = 0; count < CODES_PER_HOUR; count += 1) {
+    await callApi('POST', '/auth/request-code', { body: { email } });
+  }
+  await page.goto('/sign-in');
+  await submitEmail(page, email);
+  await expect(page.getByText('I have a code')).toBeVisible();
+  await captureScreen(page, 'sign-in-too-many-codes');
 });
 
 test('settings signed out, on a device with no passcode', async ({ page }) => {
@@ -72,10 +86,21 @@ test('account deletion loading and failed', async ({ page }) => {
   await captureScreen(page, 'settings-delete-account-failed');
 });
 
+test('account deletion refused', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText('Removed for good')).toBeVisible();
+  await failRequests(page, /^\/me$/);
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await expect(page.getByText('Duly is unavailable')).toBeVisible();
+  await captureScreen(page, 'settings-delete-account-refused');
+});
+
 test('privacy and about', async ({ page }) => {
   await page.goto('/privacy');
   await expect(page.getByText('erased 7 years after')).toBeVisible();
-  await captureScreen(page, 'privacy', { height: 1900 });
+  await captureScreen(page, 'privacy', { height: 2060 });
 
   await page.goto('/about');
   await expect(page.getByText('Where the data comes from')).toBeVisible();

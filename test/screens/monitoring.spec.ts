@@ -5,6 +5,7 @@ import { expect, test } from '../e2e/support/fixtures';
 import {
   addFollowedCompany,
   changeCompany,
+  dragLeft,
   runMonitoring,
   setPushPermission,
   swipeLeft,
@@ -62,6 +63,14 @@ test('watchlist gestures and filter', async ({ page }) => {
   }
   await openScreen(page, '/watchlist', 'Last checked');
 
+  const row = page.getByRole('button', { name: /TERN BAKERY/ });
+  const endTouch = await dragLeft(row, 100);
+  // A phone cancels the row's press once the swipe begins. In a browser, a window blur does.
+  await page.evaluate(() => dispatchEvent(new Event('blur')));
+  await captureScreen(page, 'watchlist-swipe');
+  await endTouch();
+  await openScreen(page, '/watchlist', 'Last checked');
+
   await swipeLeft(page.getByRole('button', { name: /LEITH CARGO/ }));
   await expect(page.getByText('Removed LEITH CARGO LTD')).toBeVisible();
   await captureScreen(page, 'watchlist-undo');
@@ -97,10 +106,43 @@ test('alerts with notifications denied', async ({ page }) => {
   await captureScreen(page, 'alerts-denied');
 });
 
-test('permission prompt', async ({ page }) => {
+test('follow with the permission prompt', async ({ page }) => {
   await signIn(page);
   await page.goto('/company/13980021');
   await page.getByRole('button', { name: 'Follow', exact: true }).first().click();
   await expect(page.getByText('Turn on notifications')).toBeVisible();
-  await captureScreen(page, 'watchlist-permission');
+  await captureScreen(page, 'follow-permission');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByRole('button', { name: 'Following' }).first()).toBeVisible();
+  await captureScreen(page, 'follow-following', { height: 640 });
+});
+
+test('follow refused at the limit', async ({ page }) => {
+  await setPushPermission(page, 'granted');
+  await signIn(page);
+  await page.route(`${API_URL}/watches/13980021`, (route) =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: {
+        code: 'follow_limit_reached',
+        message:
+          'You can follow up to 200 companies. Remove one from your watchlist to follow another.',
+        field_errors: {},
+      },
+    }),
+  );
+  await page.goto('/company/13980021');
+  await page.getByRole('button', { name: 'Follow', exact: true }).first().click();
+  await expect(page.getByText('You can follow up to 200')).toBeVisible();
+  await captureScreen(page, 'follow-limit', { height: 640 });
+});
+
+test('alerts with every type turned off', async ({ page }) => {
+  const { token } = await signIn(page);
+  const alert_prefs = { status: false, filings: false, officers: false };
+  await callApi('PATCH', '/me', { token, body: { alert_prefs } });
+  await openScreen(page, '/alerts', 'turned off every kind');
+  await captureScreen(page, 'alerts-turned-off', { height: 640 });
 });

@@ -47,15 +47,21 @@ export async function listPushes(companyNumber: string) {
   return items.filter((push: any) => push.data.company_number === companyNumber);
 }
 
-export async function swipeLeft(row: Locator) {
+/** Drags `row` left by `distance`, and returns a function that ends the touch. */
+export async function dragLeft(row: Locator, distance: number) {
   await row.scrollIntoViewIfNeeded();
   const box = (await row.boundingBox())!;
   const start = { x: box.x + box.width - 20, y: box.y + box.height / 2 };
   const session = await row.page().context().newCDPSession(row.page());
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
   for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
-    const point = { ...start, x: start.x - (SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT };
+    const point = { ...start, x: start.x - (distance * step) / SWIPE_STEP_COUNT };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function swipeLeft(row: Locator) {
+  const endTouch = await dragLeft(row, SWIPE_DISTANCE);
+  await endTouch();
 }
