@@ -3,6 +3,8 @@ import type {
   Appointment,
   Charge,
   ChargePage,
+  CompanyProfile,
+  CompanySicCode,
   ControllingPerson,
   ControlPage,
   Deadline,
@@ -13,13 +15,11 @@ import type {
   Practitioner,
   PreviousName,
   RiskIndicator,
-  CompanySicCode,
 } from '@/api/generated';
 import type { Tone } from '@/constants/theme';
 import { formatCount, formatDate, formatDateTime, formatNumber, joinDetails } from '@/lib/format';
 
-export const NONE_ON_RECORD = 'None on record';
-const HELD_ELSEWHERE = 'Not held by the register';
+export const NO_ADDRESS = 'No address on the register';
 export const SOLVENT_CASE_NOTE =
   'A solvent procedure: the directors declared that all debts can be paid.';
 
@@ -31,9 +31,25 @@ export const SEVERITY_TONES: Record<RiskIndicator['severity'], Tone> = {
   clear: 'success',
 };
 
+/** For these types the register's creation date is the UK registration of an existing body. */
+const OVERSEAS_TYPE_KEYS = ['oversea-company', 'registered-overseas-entity', 'uk-establishment'];
+
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** "3 Mar 2025", which a line never breaks in the middle of */
+export function formatUnbrokenDate(date: string): string {
+  return preventWrapping(formatDate(date));
+}
+
 /** "Created 3 Mar 2025", or null without a date */
 export function labelDate(label: string, date: string | null): string | null {
-  return date && `${label} ${formatDate(date)}`;
+  return date && `${label} ${formatUnbrokenDate(date)}`;
+}
+
+export function getCreationLabel({ type }: CompanyProfile): string {
+  return OVERSEAS_TYPE_KEYS.includes(type.key) ? 'Registered in the UK' : 'Incorporated';
 }
 
 export function describeSource(retrievedAt: string): string {
@@ -63,7 +79,7 @@ export function describeFiling(filing: Filing): string {
   return joinDetails([
     formatDate(filing.date),
     filing.category.label,
-    filing.page_count ? formatCount(filing.page_count, 'page') : null,
+    filing.page_count ? preventWrapping(formatCount(filing.page_count, 'page')) : null,
   ]);
 }
 
@@ -100,7 +116,7 @@ export function listControlNotes(page: ControlPage): string[] {
 }
 
 export function describeDeadline({ due_on, is_overdue }: Deadline): string {
-  return `${is_overdue ? 'Overdue since' : 'Due'} ${formatDate(due_on)}`;
+  return `${is_overdue ? 'Overdue since' : 'Due'} ${formatUnbrokenDate(due_on)}`;
 }
 
 export function describeLastPeriod(deadline: Deadline): string | null {
@@ -131,9 +147,4 @@ export function summarizeFilings({ total_count }: FilingPage): string {
 
 export function summarizeCharges({ outstanding_count, satisfied_count }: ChargePage): string {
   return joinCounts({ outstanding: outstanding_count, satisfied: satisfied_count });
-}
-
-/** An empty section proves nothing when another registrar keeps the body's records. */
-export function describeEmptySection(isHeldElsewhere: boolean): string {
-  return isHeldElsewhere ? HELD_ELSEWHERE : NONE_ON_RECORD;
 }

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, test } from '../e2e/support/fixtures';
 import { failRequests, goOffline, stallRequests } from '../e2e/support/network';
+import { sendRegisterCommand } from '../e2e/support/register';
 import { createReport, scrollToEnd, searchFor } from '../e2e/support/research';
 import { captureScreen } from './capture';
 
@@ -11,9 +12,8 @@ const PROFILE_SCENES = [
   { name: 'long-name', path: '12650418', readyText: 'No insolvency history' },
   { name: 'sanctioned', path: 'OE021765', readyText: 'Stefan Draven' },
   { name: 'minimal', path: 'CE019204', readyText: 'Another registrar' },
-  { name: 'officers', path: '08412207?section=officers', readyText: 'Priya Nair' },
+  { name: 'officers', path: '08412207?section=officers', readyText: 'Priya Nair', height: 1200 },
   { name: 'filings', path: '08412207?section=filings', readyText: 'Tom Ashby' },
-  { name: 'charges', path: '08412207?section=charges', readyText: 'Aire Valley' },
   { name: 'insolvency', path: '02210458?section=insolvency', readyText: 'Case 1', height: 1200 },
   { name: 'none-on-record', path: '08412207?section=insolvency', readyText: 'None on record' },
   { name: 'not-found', path: '99999999', readyText: 'Company not found' },
@@ -27,11 +27,25 @@ for (const { name, path, readyText, height } of PROFILE_SCENES) {
   });
 }
 
+test('company-charges', async ({ page }) => {
+  await page.goto('/company/08412207?section=charges');
+  await page.getByText('Show what it covers').first().click();
+  await captureScreen(page, 'company-charges', { height: 1400 });
+});
+
 test('company-scrolled', async ({ page }) => {
   await page.goto('/company/08412207?section=filings');
   await expect(page.getByText('Tom Ashby')).toBeVisible();
   await scrollToEnd(page, 'profile-list');
   await captureScreen(page, 'company-scrolled');
+});
+
+test('company-no-case-details', async ({ page }) => {
+  const number = '90004244';
+  await sendRegisterCommand('set_status', { number, status: 'liquidation' });
+  await page.goto(`/company/${number}?section=insolvency`);
+  await expect(page.getByText('without case details')).toBeVisible();
+  await captureScreen(page, 'company-no-case-details');
 });
 
 test('company-loading', async ({ page }) => {
@@ -100,6 +114,8 @@ test('filing-viewer', async ({ page }) => {
   await page.goto('/company/08412207?section=filings');
   await page.getByText('Tom Ashby').click();
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  // The browser's PDF viewer gives no signal when it has painted.
+  await page.waitForTimeout(3000);
   await captureScreen(page, 'filing-viewer');
   await page.getByRole('button', { name: 'Back' }).click();
   await stallRequests(page, /\/document$/);

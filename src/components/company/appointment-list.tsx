@@ -16,8 +16,9 @@ import { GradientHeader } from '@/components/ui/gradient-header';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/use-content-padding';
-import { listTenureDates, NONE_ON_RECORD } from '@/lib/company-text';
-import { formatCount, joinDetails } from '@/lib/format';
+import { listTenureDates } from '@/lib/company-text';
+import { EMPTY_SECTION_TITLES } from '@/lib/empty-section';
+import { formatCount } from '@/lib/format';
 import { groupItems, sortCurrentFirst } from '@/lib/grouped-rows';
 
 interface AppointmentListProps {
@@ -40,10 +41,7 @@ export function AppointmentList({ list, firstPage }: AppointmentListProps): Reac
             number={row.item.company_number}
             name={row.item.company_name}
             status={row.item.company_status}
-            details={[
-              joinDetails([row.item.company_number, row.item.role.label]),
-              ...listTenureDates(row.item),
-            ]}
+            details={[row.item.role.label, ...listTenureDates(row.item), row.item.company_number]}
           />
         </TitledRow>
       )}
@@ -65,7 +63,9 @@ export function AppointmentList({ list, firstPage }: AppointmentListProps): Reac
           </GradientHeader>
         </View>
       }
-      ListEmptyComponent={<EmptyView icon="briefcase" tone="neutral" title={NONE_ON_RECORD} />}
+      ListEmptyComponent={
+        <EmptyView icon="briefcase" tone="neutral" title={EMPTY_SECTION_TITLES.none} />
+      }
       ListFooterComponent={
         <View style={styles.footer}>
           <PagedListFooter list={list} />

@@ -5,14 +5,15 @@ import type { PagedList } from '@/api/paged-resource';
 import { DetailLine } from '@/components/company/detail-line';
 import { PagedListFooter } from '@/components/company/paged-list-footer';
 import { PendingBlock } from '@/components/company/pending-block';
+import { StatusLine } from '@/components/company/status-line';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
 import { Section } from '@/components/ui/section';
-import { StatusBadge } from '@/components/ui/status-badge';
 import { TextButton } from '@/components/ui/text-button';
 import { openCompany } from '@/lib/company-links';
-import { describeControlPeriod, describeEmptySection, listControlNotes } from '@/lib/company-text';
+import { describeControlPeriod, listControlNotes } from '@/lib/company-text';
+import { EMPTY_SECTION_TITLES, type EmptyReason } from '@/lib/empty-section';
 import { sortCurrentFirst } from '@/lib/grouped-rows';
 
 /** The register includes it in an owner's name, where it would become the first initial. */
@@ -20,6 +21,7 @@ const HONORIFIC = /^(Mr|Mrs|Ms|Miss|Mx|Dr|Sir|Dame|Prof|Professor)\.? /;
 
 function ControllingPersonItem({ person }: { person: ControllingPerson }): ReactElement {
   const companyNumber = person.company_number;
+  const period = describeControlPeriod(person);
   return (
     <ListItem
       title={person.name}
@@ -31,23 +33,23 @@ function ControllingPersonItem({ person }: { person: ControllingPerson }): React
           tone={person.is_current ? 'accent' : 'neutral'}
         />
       }
-      badge={person.is_sanctioned && <StatusBadge label="Sanctioned" tone="error" />}
       onPress={companyNumber ? () => openCompany(companyNumber) : undefined}
     >
-      <DetailLine text={describeControlPeriod(person)} />
+      {person.is_sanctioned ? (
+        <StatusLine text={period} status={{ label: 'Sanctioned', tone: 'error' }} />
+      ) : (
+        <DetailLine text={period} />
+      )}
     </ListItem>
   );
 }
 
 interface ControllingPersonsProps {
   list: PagedList<ControlPage>;
-  isHeldElsewhere: boolean;
+  emptyReason: EmptyReason;
 }
 
-export function ControllingPersons({
-  list,
-  isHeldElsewhere,
-}: ControllingPersonsProps): ReactElement {
+export function ControllingPersons({ list, emptyReason }: ControllingPersonsProps): ReactElement {
   const firstPage = list.pages?.[0];
   if (!firstPage) {
     return (
@@ -63,19 +65,19 @@ export function ControllingPersons({
   }
   const notes = listControlNotes(firstPage);
   const isEmpty = list.items.length === 0 && notes.length === 0;
+  const canShowMore =
+    Boolean(list.pages?.at(-1)?.next_page) && !list.isLoadingNextPage && !list.hasNextPageFailed;
   return (
     <Section title="Who controls it">
       <GroupedList>
-        {(isEmpty ? [describeEmptySection(isHeldElsewhere)] : notes).map((note) => (
+        {(isEmpty ? [EMPTY_SECTION_TITLES[emptyReason]] : notes).map((note) => (
           <ListItem key={note} title={note} leading={<IconTile icon="key" tone="neutral" />} />
         ))}
         {sortCurrentFirst(list.items).map((person) => (
           <ControllingPersonItem key={person.id} person={person} />
         ))}
       </GroupedList>
-      {Boolean(list.pages?.at(-1)?.next_page) && (
-        <TextButton label="Show more" onPress={list.loadNextPage} />
-      )}
+      {canShowMore && <TextButton label="Show more" onPress={list.loadNextPage} />}
       <PagedListFooter list={list} />
     </Section>
   );

@@ -20,6 +20,7 @@ export function InsolvencyCaseItem({
   return (
     <>
       <ListItem
+        testID="insolvency-case"
         title={type.label}
         detail={isSolvent ? SOLVENT_CASE_NOTE : undefined}
         leading={

@@ -15,6 +15,7 @@ import { ListItem } from '@/components/ui/list-item';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
 import { describeDeadline, describeLastPeriod, describeNamePeriod } from '@/lib/company-text';
+import { getEmptyReason } from '@/lib/empty-section';
 
 interface DeadlineItemProps {
   title: string;
@@ -76,7 +77,7 @@ export function Overview({
   return (
     <View style={styles.container}>
       <RiskChecks report={riskReport} onOpenEvidence={onSelect} />
-      <ControllingPersons list={controllingPersons} isHeldElsewhere={profile.has_partial_data} />
+      <ControllingPersons list={controllingPersons} emptyReason={getEmptyReason(profile)} />
       <Deadlines profile={profile} onSelect={onSelect} />
       {profile.previous_names.length > 0 && (
         <Section title="Previous names">

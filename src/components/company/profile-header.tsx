@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CompanyProfile } from '@/api/generated';
@@ -10,19 +10,23 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { SpringPressable } from '@/components/ui/spring-pressable';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { FollowButton } from '@/components/watchlist/follow-button';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/color-scheme';
+import { FontScaleContext } from '@/context/font-scale';
 import { useCopyText } from '@/hooks/use-copy-text';
-import { describeSicCode, labelDate } from '@/lib/company-text';
+import { describeSicCode, getCreationLabel, labelDate, NO_ADDRESS } from '@/lib/company-text';
 import { joinDetails } from '@/lib/format';
 
 /** Longer names take the smaller heading size, so that the checks stay near the top. */
 const TITLE_MAX_LENGTH = 60;
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const lineHeight = TEXT_STYLES.detail.lineHeight * use(FontScaleContext);
   return (
     <View style={styles.fact}>
-      <Icon name={icon} size={16} color="onGradientSecondary" />
+      <View style={[styles.factIcon, { height: lineHeight }]}>
+        <Icon name={icon} size={16} color="onGradientSecondary" />
+      </View>
       <AppText variant="detail" color="onFill" selectable style={styles.factText}>
         {text}
       </AppText>
@@ -44,7 +48,6 @@ export function ProfileHeader({
         <View style={styles.topRow}>
           <View style={styles.badge}>
             {/* The gradient is the same in both themes, and so is the badge on it. */}
-
             <ColorSchemeContext value="light">
               <StatusBadge label={profile.status.label} tone={profile.status.tone} />
             </ColorSchemeContext>
@@ -72,16 +75,13 @@ export function ProfileHeader({
         <AppText variant="detail" color="onGradientSecondary" style={styles.summary}>
           {joinDetails([
             profile.type.label,
-            labelDate('Incorporated', profile.incorporated_on),
+            labelDate(getCreationLabel(profile), profile.incorporated_on),
             labelDate('Closed', profile.ceased_on),
           ])}
         </AppText>
       </View>
       <View style={styles.facts}>
-        <Fact
-          icon="location-outline"
-          text={profile.registered_office?.address ?? 'No address on the register'}
-        />
+        <Fact icon="location-outline" text={profile.registered_office?.address ?? NO_ADDRESS} />
         {profile.sic_codes.map((sicCode, index) => (
           <Fact key={index} icon="pricetag-outline" text={describeSicCode(sicCode)} />
         ))}
@@ -118,5 +118,6 @@ const styles = StyleSheet.create({
   summary: { marginTop: SPACING.xs },
   facts: { gap: 6 },
   fact: { flexDirection: 'row', gap: SPACING.sm },
+  factIcon: { justifyContent: 'center' },
   factText: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { RegisterDataBanner } from '@/components/company/register-data-banner';
 import { SectionRowView } from '@/components/company/section-row-view';
 import type { SectionRow } from '@/components/company/section-rows';
 import { SectionTabs, type SectionSelection } from '@/components/company/section-tabs';
+import { usePinnedTabs } from '@/components/company/use-pinned-tabs';
 import { useSectionContent } from '@/components/company/use-section-content';
 import { TopBar } from '@/components/navigation/top-bar';
 import { ReportSheet } from '@/components/report/report-sheet';
@@ -40,14 +41,14 @@ export function ProfileView({
   const styles = useStyles();
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<SectionRow>>(null);
-  const [headerHeight, setHeaderHeight] = useState(Infinity);
-  const [isPinned, setIsPinned] = useState(false);
+  const { isPinned, minContentHeight, ...pinning } = usePinnedTabs(
+    listRef,
+    contentPadding.paddingTop,
+  );
   const [isExporting, setIsExporting] = useState(false);
-  const tabsOffset = contentPadding.paddingTop + headerHeight;
 
   function selectSection(nextSelection: SectionSelection): void {
-    if (isPinned)
-      listRef.current?.scrollToOffset({ offset: Math.ceil(tabsOffset), animated: false });
+    pinning.scrollToSectionStart();
     onSelect(nextSelection);
   }
 
@@ -76,7 +77,7 @@ export function ProfileView({
         />
       }
     >
-      <View style={styles.container}>
+      <View onLayout={pinning.handleViewportLayout} style={styles.container}>
         <FlashList
           ref={listRef}
           testID="profile-list"
@@ -86,10 +87,7 @@ export function ProfileView({
           renderItem={({ item }) => <SectionRowView companyNumber={profile.number} row={item} />}
           ListHeaderComponent={
             <>
-              <View
-                onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
-                style={styles.header}
-              >
+              <View onLayout={pinning.handleHeaderLayout} style={styles.header}>
                 <RegisterDataBanner
                   subject="details"
                   responses={[profile, ...content.responses]}
@@ -105,10 +103,10 @@ export function ProfileView({
           ListFooterComponent={content.list && <PagedListFooter list={content.list} />}
           onEndReached={content.list?.loadNextPage}
           onEndReachedThreshold={2}
-          onScroll={(event) => setIsPinned(event.nativeEvent.contentOffset.y >= tabsOffset)}
+          onScroll={pinning.handleScroll}
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={<PullToRefresh onRefresh={refresh} />}
-          contentContainerStyle={contentPadding}
+          contentContainerStyle={{ ...contentPadding, minHeight: minContentHeight }}
         />
         {isPinned && <View style={styles.pinnedTabs}>{tabs}</View>}
       </View>

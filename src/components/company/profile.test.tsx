@@ -1,4 +1,6 @@
 import {
+  buildCharge,
+  buildChargePage,
   buildCompanyRoutes,
   buildControllingPerson,
   buildControlPage,
@@ -54,6 +56,12 @@ describe('header', () => {
       '14 Foundry Lane, Leeds, LS9 6RG',
       '43320 Joinery installation',
     ]);
+  });
+
+  it("does not call an overseas entity's registration its incorporation", async () => {
+    const type = { key: 'registered-overseas-entity', label: 'Overseas entity' };
+    await renderProfile('overview', { [COMPANY_ROUTE]: buildProfile({ type }) });
+    expectTexts(['Overseas entity · Registered in the UK 21 Feb 2013']);
   });
 
   it('copies the company number', async () => {
@@ -145,6 +153,24 @@ describe('sections', () => {
   it('lists charges with their status, date and persons entitled', async () => {
     await renderProfile('charges');
     expectTexts(['Outstanding', 'Created 3 Mar 2025', 'Pennine Mutual Bank PLC']);
+  });
+
+  it("shows a charge's particulars only once it is pressed", async () => {
+    const particulars = 'A fixed charge over all deposits.';
+    await renderProfile('charges', {
+      [`${COMPANY_ROUTE}/charges`]: buildChargePage([buildCharge({ particulars })]),
+    });
+    expect(screen.queryByText(particulars)).toBeNull();
+    fireEvent.press(screen.getByText('Show what it covers'));
+    expectTexts([particulars]);
+  });
+
+  it.each([
+    { has_insolvency_history: true },
+    { status: { key: 'liquidation', label: 'Liquidation', tone: 'error' as const } },
+  ])('does not say "None on record" under Insolvency for a profile with %j', async (facts) => {
+    await renderProfile('insolvency', { [COMPANY_ROUTE]: buildProfile(facts) });
+    expectTexts(['Insolvency recorded, without case details']);
   });
 
   it('lists insolvency cases with their type, dates and practitioners', async () => {

@@ -8,7 +8,7 @@ import type { IconName } from '@/components/ui/icon';
 import { LoadingPlaceholder } from '@/components/ui/loading-placeholder';
 import { SPACING } from '@/constants/theme';
 import type { CompanySection } from '@/lib/company-sections';
-import { describeEmptySection } from '@/lib/company-text';
+import { EMPTY_SECTION_TITLES, type EmptyReason } from '@/lib/empty-section';
 
 type ListSection = Exclude<CompanySection, 'overview'>;
 
@@ -19,34 +19,47 @@ const SECTIONS: Record<ListSection, { icon: IconName; subject: string }> = {
   insolvency: { icon: 'shield-checkmark', subject: 'insolvency cases' },
 };
 
-interface SectionPlaceholderProps {
+interface EmptySectionProps {
   section: ListSection;
-  list: PagedList<Page>;
   isFiltered: boolean;
-  isHeldElsewhere: boolean;
+  emptyReason: EmptyReason;
+}
+
+function EmptySection({ section, isFiltered, emptyReason }: EmptySectionProps): ReactElement {
+  const { icon, subject } = SECTIONS[section];
+  const viewProps = (
+    {
+      none: {
+        icon,
+        tone: 'neutral',
+        message: `The register lists no ${subject} ${isFiltered ? 'in this category' : 'for this company'}.`,
+      },
+      held_elsewhere: {
+        icon: 'help-circle',
+        tone: 'neutral',
+        message: "Another registrar keeps this body's records.",
+      },
+      no_case_details: {
+        icon: 'warning',
+        tone: 'warning',
+        message: 'The register lists no case. The insolvency filings may say more.',
+      },
+    } as const
+  )[emptyReason];
+  return <EmptyView title={EMPTY_SECTION_TITLES[emptyReason]} {...viewProps} />;
+}
+
+interface SectionPlaceholderProps extends EmptySectionProps {
+  list: PagedList<Page>;
 }
 
 /** What a section shows in place of rows: that it is loading, failed to load, or is empty. */
 export function SectionPlaceholder({
   section,
   list,
-  isFiltered,
-  isHeldElsewhere,
+  ...emptyProps
 }: SectionPlaceholderProps): ReactElement {
-  const { icon, subject } = SECTIONS[section];
-  if (list.pages) {
-    const message = isHeldElsewhere
-      ? "Another registrar keeps this body's records."
-      : `The register lists no ${subject} ${isFiltered ? 'in this category' : 'for this company'}.`;
-    return (
-      <EmptyView
-        icon={isHeldElsewhere ? 'help-circle' : icon}
-        tone="neutral"
-        title={describeEmptySection(isHeldElsewhere)}
-        message={message}
-      />
-    );
-  }
+  if (list.pages) return <EmptySection section={section} {...emptyProps} />;
   if (list.error)
     return <ErrorView title={`Couldn't load ${section}`} error={list.error} onRetry={list.retry} />;
   return (

@@ -54,7 +54,7 @@ export function buildCaseRows({ items }: PagedList<InsolvencyPage>): SectionRow[
     type: 'case',
     key: item.id,
     item,
-    title: `Case ${index + 1} of ${items.length}`,
+    title: items.length === 1 ? '1 case' : `Case ${index + 1} of ${items.length}`,
     isFirst: true,
     isLast: true,
   }));

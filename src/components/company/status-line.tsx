@@ -6,16 +6,13 @@ import { DetailLine } from '@/components/company/detail-line';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { SPACING } from '@/constants/theme';
 
-/** Lets the badge overlap its line, so that the text keeps the spacing of the lines above. */
-const BADGE_OVERHANG = 3;
-
 /** A row's last line of detail with a status badge, which leaves the title the full width. */
 export function StatusLine({
   text,
   status,
 }: {
   text: string | undefined;
-  status: Status;
+  status: Pick<Status, 'label' | 'tone'>;
 }): ReactElement {
   return (
     <View style={styles.line}>
@@ -33,7 +30,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    marginTop: -BADGE_OVERHANG,
+    marginTop: -1,
   },
-  text: { flexGrow: 1, maxWidth: '100%', paddingVertical: BADGE_OVERHANG },
+  text: { flexGrow: 1, maxWidth: '100%', paddingVertical: 3 },
 });

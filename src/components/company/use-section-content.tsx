@@ -22,6 +22,11 @@ import {
   type SectionRow,
 } from '@/components/company/section-rows';
 import type { SectionSelection } from '@/components/company/section-tabs';
+import {
+  getEmptyFilingsReason,
+  getEmptyInsolvencyReason,
+  getEmptyReason,
+} from '@/lib/empty-section';
 
 export interface SectionContent {
   rows: SectionRow[];
@@ -87,16 +92,20 @@ export function useSectionContent(
     charges: { list: charges, buildRows: () => buildChargeRows(charges) },
     insolvency: { list: cases, buildRows: () => buildCaseRows(cases) },
   }[section];
-  const isHistoryMissing =
-    section === 'filings' && filings.pages?.[0]?.is_history_available === false;
+  const emptyReason = {
+    officers: getEmptyReason(profile),
+    filings: getEmptyFilingsReason(profile, filings.pages?.[0]),
+    charges: getEmptyReason(profile),
+    insolvency: getEmptyInsolvencyReason(profile),
+  }[section];
   return {
     rows: buildRows(),
     body: (
       <SectionPlaceholder
         section={section}
         list={list}
-        isFiltered={category !== undefined}
-        isHeldElsewhere={profile.has_partial_data || isHistoryMissing}
+        isFiltered={section === 'filings' && category !== undefined}
+        emptyReason={emptyReason}
       />
     ),
     list,

@@ -11,12 +11,17 @@ import type { CompanyProfile, RiskReport } from '@/api/generated';
 import { usePagedResource, type Page, type PagedList } from '@/api/paged-resource';
 import { useSingleResource } from '@/api/single-resource';
 import {
-  describeEmptySection,
   listControlNotes,
   summarizeCharges,
   summarizeFilings,
   summarizeOfficers,
 } from '@/lib/company-text';
+import {
+  EMPTY_SECTION_TITLES,
+  getEmptyFilingsReason,
+  getEmptyInsolvencyReason,
+  getEmptyReason,
+} from '@/lib/empty-section';
 import { formatCount, formatNumber } from '@/lib/format';
 import { REPORT_ITEM_LIMIT, type ReportSection } from '@/lib/report/report-data';
 
@@ -51,7 +56,7 @@ export function useSectionPreviews(
   const filings = usePagedResource(defineFilings(number), isEnabled);
   const charges = usePagedResource(defineCharges(number), isEnabled);
   const cases = usePagedResource(defineInsolvencyCases(number), isEnabled);
-  const emptyText = describeEmptySection(profile.has_partial_data);
+  const emptyText = EMPTY_SECTION_TITLES[getEmptyReason(profile)];
 
   function previewList<PageType extends Page>(
     list: PagedList<PageType>,
@@ -79,10 +84,16 @@ export function useSectionPreviews(
       (page) => (listControlNotes(page).length > 0 ? 'No one named' : emptyText),
     ),
     officers: previewList(officers, summarizeOfficers),
-    filings: previewList(filings, summarizeFilings, (page) =>
-      describeEmptySection(profile.has_partial_data || !page.is_history_available),
+    filings: previewList(
+      filings,
+      summarizeFilings,
+      (page) => EMPTY_SECTION_TITLES[getEmptyFilingsReason(profile, page)],
     ),
     charges: previewList(charges, summarizeCharges),
-    insolvency: previewList(cases, (page) => formatCount(page.total_count, 'case')),
+    insolvency: previewList(
+      cases,
+      (page) => formatCount(page.total_count, 'case'),
+      () => EMPTY_SECTION_TITLES[getEmptyInsolvencyReason(profile)],
+    ),
   };
 }

@@ -16,7 +16,8 @@ import { LoadingPlaceholder } from '@/components/ui/loading-placeholder';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/use-content-padding';
-import { formatCount, formatDate, joinDetails } from '@/lib/format';
+import { formatUnbrokenDate } from '@/lib/company-text';
+import { formatCount, joinDetails } from '@/lib/format';
 import { groupItems } from '@/lib/grouped-rows';
 
 export function SearchResults({ text }: { text: string }): ReactElement {
@@ -66,9 +67,9 @@ export function SearchResults({ text }: { text: string }): ReactElement {
             details={[
               joinDetails([
                 row.item.number,
-                row.item.incorporated_on && formatDate(row.item.incorporated_on),
+                row.item.incorporated_on && formatUnbrokenDate(row.item.incorporated_on),
               ]),
-              row.item.town ?? '',
+              row.item.town,
             ]}
           />
         </TitledRow>

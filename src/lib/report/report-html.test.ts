@@ -69,3 +69,10 @@ it('does not say "None on record" when another registrar keeps the records', () 
   expect(html).toContain('Not held by the register');
   expect(html).not.toContain('None on record');
 });
+
+it('does not say "None on record" for an insolvency whose cases are missing', () => {
+  const profile = buildProfile({ has_insolvency_history: true });
+  expect(buildReportHtml({ profile, insolvency: buildPage([]) })).toContain(
+    'Insolvency recorded, without case details',
+  );
+});

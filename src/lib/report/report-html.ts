@@ -1,4 +1,9 @@
 import { describeSource } from '@/lib/company-text';
+import {
+  getEmptyFilingsReason,
+  getEmptyInsolvencyReason,
+  getEmptyReason,
+} from '@/lib/empty-section';
 import { joinDetails } from '@/lib/format';
 import { html } from '@/lib/report/html';
 import { buildBadge } from '@/lib/report/report-blocks';
@@ -12,7 +17,7 @@ import {
   buildOfficersSection,
   buildProfileSection,
 } from '@/lib/report/report-sections';
-import { REPORT_STYLES } from '@/lib/report/report-styles';
+import { buildPageFooterStyle, REPORT_STYLES } from '@/lib/report/report-styles';
 
 const DISCLAIMER =
   'Prepared with Duly, which is not affiliated with Companies House. The register holds what companies have filed, and does not guarantee that it is accurate.';
@@ -20,22 +25,22 @@ const DISCLAIMER =
 /** Returns the report as a self-contained A4 document. Filings come last, being the longest. */
 export function buildReportHtml(data: ReportData): string {
   const { profile, checks, control, officers, charges, insolvency, filings } = data;
-  const isHeldElsewhere = profile.has_partial_data;
+  const emptyReason = getEmptyReason(profile);
   const sections = [
     checks && buildChecksSection(checks),
     buildProfileSection(profile),
-    control && buildControlSection(control, isHeldElsewhere),
-    officers && buildOfficersSection(officers, isHeldElsewhere),
-    charges && buildChargesSection(charges, isHeldElsewhere),
-    insolvency && buildInsolvencySection(insolvency, isHeldElsewhere),
-    filings && buildFilingsSection(filings, isHeldElsewhere),
+    control && buildControlSection(control, emptyReason),
+    officers && buildOfficersSection(officers, emptyReason),
+    charges && buildChargesSection(charges, emptyReason),
+    insolvency && buildInsolvencySection(insolvency, getEmptyInsolvencyReason(profile)),
+    filings && buildFilingsSection(filings, getEmptyFilingsReason(profile, filings)),
   ];
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8" />
         <title>${profile.name}</title>
-        ${REPORT_STYLES}
+        ${REPORT_STYLES} ${buildPageFooterStyle(profile.number)}
       </head>
       <body>
         <div class="masthead">

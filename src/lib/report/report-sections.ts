@@ -12,21 +12,23 @@ import type { Page } from '@/api/paged-resource';
 import {
   describeControlPeriod,
   describeDeadline,
-  describeEmptySection,
   describeLastPeriod,
   describeNamePeriod,
   describePersonsEntitled,
   describePractitioner,
   describeSicCode,
+  getCreationLabel,
   listChargeDates,
   listControlNotes,
   listTenureDates,
+  NO_ADDRESS,
   SEVERITY_TONES,
   SOLVENT_CASE_NOTE,
   summarizeCharges,
   summarizeFilings,
   summarizeOfficers,
 } from '@/lib/company-text';
+import { EMPTY_SECTION_TITLES, type EmptyReason } from '@/lib/empty-section';
 import { formatCount, formatDate, joinDetails } from '@/lib/format';
 import { sortCurrentFirst } from '@/lib/grouped-rows';
 import { html, type Markup } from '@/lib/report/html';
@@ -52,23 +54,21 @@ interface ListSection {
   page: Page;
   summary: string;
   rows: Markup[];
-  isHeldElsewhere: boolean;
+  emptyReason: EmptyReason;
 }
 
-function buildListSection({ title, page, summary, rows, isHeldElsewhere }: ListSection): Markup {
+function buildListSection({ title, page, summary, rows, emptyReason }: ListSection): Markup {
   if (rows.length === 0)
-    return buildSection(title, '', [buildNote(describeEmptySection(isHeldElsewhere))]);
+    return buildSection(title, '', [buildNote(EMPTY_SECTION_TITLES[emptyReason])]);
   return buildSection(title, joinDetails([summary, describeTruncation(page)]), rows);
 }
 
 export function buildProfileSection(profile: CompanyProfile): Markup {
   const { accounts_deadline: accounts, confirmation_statement_deadline: statement } = profile;
   return buildSection('Profile', '', [
-    buildRow(
-      'Registered office',
-      profile.registered_office?.address ?? 'No address on the register',
-    ),
-    profile.incorporated_on && buildRow('Incorporated', formatDate(profile.incorporated_on)),
+    buildRow('Registered office', profile.registered_office?.address ?? NO_ADDRESS),
+    profile.incorporated_on &&
+      buildRow(getCreationLabel(profile), formatDate(profile.incorporated_on)),
     profile.ceased_on && buildRow('Closed', formatDate(profile.ceased_on)),
     profile.sic_codes.map((sicCode) => buildRow('Nature of business', describeSicCode(sicCode))),
     accounts &&
@@ -91,7 +91,7 @@ export function buildChecksSection(report: RiskReport): Markup {
   return buildSection(TITLES.checks, '', [...rows, buildNote(note)]);
 }
 
-export function buildControlSection(page: ControlPage, isHeldElsewhere: boolean): Markup {
+export function buildControlSection(page: ControlPage, emptyReason: EmptyReason): Markup {
   const personRows = sortCurrentFirst(page.items).map((person) =>
     buildRow(
       describeControlPeriod(person),
@@ -103,10 +103,10 @@ export function buildControlSection(page: ControlPage, isHeldElsewhere: boolean)
     ),
   );
   const rows = [...personRows, ...listControlNotes(page).map(buildNote)];
-  return buildListSection({ title: TITLES.control, page, summary: '', rows, isHeldElsewhere });
+  return buildListSection({ title: TITLES.control, page, summary: '', rows, emptyReason });
 }
 
-export function buildOfficersSection(page: OfficerPage, isHeldElsewhere: boolean): Markup {
+export function buildOfficersSection(page: OfficerPage, emptyReason: EmptyReason): Markup {
   const rows = sortCurrentFirst(page.items).map((officer) =>
     buildRow(
       buildBadge(
@@ -122,11 +122,11 @@ export function buildOfficersSection(page: OfficerPage, isHeldElsewhere: boolean
     page,
     summary: summarizeOfficers(page),
     rows,
-    isHeldElsewhere,
+    emptyReason,
   });
 }
 
-export function buildChargesSection(page: ChargePage, isHeldElsewhere: boolean): Markup {
+export function buildChargesSection(page: ChargePage, emptyReason: EmptyReason): Markup {
   const rows = page.items.map((charge) =>
     buildRow(buildBadge(charge.status.label, charge.status.tone), describePersonsEntitled(charge), [
       joinDetails([charge.title, ...listChargeDates(charge)]),
@@ -138,11 +138,11 @@ export function buildChargesSection(page: ChargePage, isHeldElsewhere: boolean):
     page,
     summary: summarizeCharges(page),
     rows,
-    isHeldElsewhere,
+    emptyReason,
   });
 }
 
-export function buildInsolvencySection(page: InsolvencyPage, isHeldElsewhere: boolean): Markup {
+export function buildInsolvencySection(page: InsolvencyPage, emptyReason: EmptyReason): Markup {
   const rows = page.items.flatMap(
     ({ type, is_solvent: isSolvent, dates, practitioners }, index) => [
       buildRow(buildBadge(`Case ${index + 1}`, isSolvent ? 'accent' : 'error'), type.label, [
@@ -162,11 +162,11 @@ export function buildInsolvencySection(page: InsolvencyPage, isHeldElsewhere: bo
     page,
     summary: formatCount(page.total_count, 'case'),
     rows,
-    isHeldElsewhere,
+    emptyReason,
   });
 }
 
-export function buildFilingsSection(page: FilingPage, isHeldElsewhere: boolean): Markup {
+export function buildFilingsSection(page: FilingPage, emptyReason: EmptyReason): Markup {
   const rows = page.items.map((filing) =>
     buildRow(formatDate(filing.date), filing.description, [
       joinDetails([filing.category.label, filing.form_type]),
@@ -178,6 +178,6 @@ export function buildFilingsSection(page: FilingPage, isHeldElsewhere: boolean):
     page,
     summary: summarizeFilings(page),
     rows,
-    isHeldElsewhere: isHeldElsewhere || !page.is_history_available,
+    emptyReason,
   });
 }

@@ -1,5 +1,5 @@
 import { COLORS, GRADIENTS } from '@/constants/theme';
-import { html } from '@/lib/report/html';
+import { html, type Markup } from '@/lib/report/html';
 import { PAGE_MARGINS } from '@/lib/report/page-size';
 
 const colors = COLORS.light;
@@ -14,11 +14,6 @@ export const REPORT_STYLES = html`<style>
   @page {
     size: A4;
     margin: ${`${top}pt ${right}pt ${bottom}pt ${left}pt`};
-    @bottom-right {
-      content: 'Page ' counter(page) ' of ' counter(pages);
-      font: 8pt sans-serif;
-      color: ${colors.textTertiary};
-    }
   }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body {
@@ -57,3 +52,17 @@ export const REPORT_STYLES = html`<style>
   footer { margin-top: 22pt; font-size: 8pt; color: ${colors.textTertiary}; }
   ${toneRules.join('\n')}
 </style>`;
+
+/** Names the company and numbers the page in each page's margin, where the print engine can. */
+// prettier-ignore
+export function buildPageFooterStyle(companyNumber: string): Markup {
+  return html`<style>
+    @page {
+      @bottom-right {
+        content: 'Company ${companyNumber} · Page ' counter(page) ' of ' counter(pages);
+        font: 8pt sans-serif;
+        color: ${colors.textTertiary};
+      }
+    }
+  </style>`;
+}

@@ -121,7 +121,12 @@ def build_charge(number, charge_number, lender, created_on, satisfied_on=None, s
             "delivered_on": str(created_on),
             "satisfied_on": satisfied_on and str(satisfied_on),
             "persons_entitled": [{"name": lender}],
-            "particulars": {"contains_fixed_charge": True, "contains_floating_charge": True},
+            "particulars": {
+                "type": "brief-description",
+                "description": "The freehold land, plant and book debts of the company.",
+                "contains_fixed_charge": True,
+                "contains_floating_charge": True,
+            },
             "links": {"self": f"/company/{number}/charges/{build_id(number, charge_number)}"},
         }
     )
