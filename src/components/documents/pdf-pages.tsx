@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DocumentFailure } from '@/components/documents/document-failure';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyView } from '@/components/ui/empty-view';
 import { RADII, SPACING } from '@/constants/theme';
@@ -28,13 +29,15 @@ export function PdfPages({ uri, onRetry }: PdfPagesProps): ReactElement {
 
   if (isUnreadable) {
     return (
-      <EmptyView
-        icon="alert-circle"
-        tone="error"
-        title="Couldn't open this document"
-        message="The file didn't arrive in a form that can be read."
-        action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
-      />
+      <DocumentFailure>
+        <EmptyView
+          icon="alert-circle"
+          tone="error"
+          title="Couldn't open this document"
+          message="The file didn't arrive in a form that can be read."
+          action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+        />
+      </DocumentFailure>
     );
   }
   return (

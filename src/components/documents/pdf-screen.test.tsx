@@ -1,5 +1,6 @@
 import { buildCompanyRoutes, COMPANY_NUMBER } from '@test/companies';
 import { API_URL } from '@test/fake-api';
+import { pressButton } from '@test/press-button';
 import { advanceTime, renderApp } from '@test/render-app';
 import { createFakeServices } from '@test/services';
 import { DOWNLOADED_PDF_URI } from '@test/services/documents';
@@ -16,11 +17,6 @@ async function openFiling(services = createFakeServices()) {
   fireEvent.press(await screen.findByText('Small company accounts to 28 Feb 2025'));
   await advanceTime(50);
   return services.documents;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
 }
 
 it("shows a filing's document from the server with its page count", async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { DocumentFailure } from '@/components/documents/document-failure';
 import { DownloadProgress } from '@/components/documents/download-progress';
 import { PdfPages } from '@/components/documents/pdf-pages';
 import { usePdfDownload } from '@/components/documents/use-pdf-download';
@@ -44,17 +45,20 @@ export function PdfScreen({
   function renderContent(): ReactElement {
     if (download.status === 'loading') return <DownloadProgress fraction={download.fraction} />;
     if (download.status === 'loaded') return <PdfPages uri={download.uri} onRetry={retry} />;
-    if (download.error.status === 404) {
-      return (
-        <EmptyView
-          icon="document"
-          tone="neutral"
-          title="Document not available"
-          message={unavailableMessage}
-        />
-      );
-    }
-    return <ErrorView title="Couldn't load this document" error={download.error} onRetry={retry} />;
+    return (
+      <DocumentFailure>
+        {download.error.status === 404 ? (
+          <EmptyView
+            icon="document"
+            tone="neutral"
+            title="Document not available"
+            message={unavailableMessage}
+          />
+        ) : (
+          <ErrorView title="Couldn't load this document" error={download.error} onRetry={retry} />
+        )}
+      </DocumentFailure>
+    );
   }
 
   const shareButton = download.status === 'loaded' && (
