@@ -36,6 +36,8 @@ export const browserMediaService: MediaService = {
     return { uri: URL.createObjectURL(blob), name: 'photo.jpg', mimeType: blob.type };
   },
 
+  moveToTemporaryDirectory: async (file) => file,
+
   deleteFile: (uri) => URL.revokeObjectURL(uri),
 
   async createFormPart({ uri, name, mimeType }) {

@@ -12,7 +12,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 /** Opens the picker, and returns the options that the native control receives. */
-function openPicker(initialDate: string) {
+function openPicker(initialDate: string, startsWithYear = true) {
   const onSelect = jest.fn();
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
@@ -21,6 +21,7 @@ function openPicker(initialDate: string) {
         title="Date of birth"
         initialDate={initialDate}
         maximumDate="2027-01-10"
+        startsWithYear={startsWithYear}
         onSelect={onSelect}
         onClose={jest.fn()}
       />
@@ -65,3 +66,11 @@ describe.each([-12, -8, 0, 5.5, 14])('on a device at UTC offset %d', (offsetHour
 it('allows a birth date before 1970', () => {
   expect(openPicker('1997-01-10').options.minimumDate.getUTCFullYear()).toBe(1900);
 });
+
+if (Platform.OS === 'android') {
+  it.each([true, false])('passes startsWithYear=%s to the dialog', (startsWithYear) => {
+    expect(openPicker('1997-01-10', startsWithYear).options.startOnYearSelection).toBe(
+      startsWithYear,
+    );
+  });
+}

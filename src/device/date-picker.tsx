@@ -23,6 +23,7 @@ function toCalendarDate(instant: Date): string {
 function AndroidDatePicker({
   initialDate,
   maximumDate,
+  startsWithYear,
   isVisible,
   onSelect,
   onClose,
@@ -34,7 +35,7 @@ function AndroidDatePicker({
       minimumDate: toInstant(MINIMUM_DATE),
       maximumDate: toInstant(maximumDate),
       timeZoneName: PICKER_TIME_ZONE,
-      startOnYearSelection: true,
+      startOnYearSelection: startsWithYear,
       onValueChange: (_event, instant) => onSelect(toCalendarDate(instant)),
       onDismiss: onClose,
     }),

@@ -1,13 +1,21 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { CameraPreview } from '@/device/camera-preview';
 import { DatePicker } from '@/device/date-picker';
+import { deleteCacheDirectory, deleteFile } from '@/device/files';
 import type { CameraPermission, MediaService } from '@/lib/services/media';
 
 const JPEG_QUALITY = 0.8;
+const TEMPORARY_DIRECTORY_NAME = 'temporary-photos';
+/** Where expo-camera and expo-image-picker write full-size photos, on both platforms. */
+const SOURCE_DIRECTORY_NAMES = ['Camera', 'ImagePicker'];
+
+// At launch, these hold only what a killed process left. The image manipulator's directory stays,
+// because unsent chat messages refer to it.
+[TEMPORARY_DIRECTORY_NAME, ...SOURCE_DIRECTORY_NAMES].forEach(deleteCacheDirectory);
 
 function toCameraPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
   if (granted) return 'granted';
@@ -33,13 +41,21 @@ export const nativeMediaService: MediaService = {
     }
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    // Their bitmaps otherwise stay in memory until the next garbage collection.
+    context.release();
+    image.release();
     return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
   },
 
-  deleteFile(uri) {
-    const file = new File(uri);
-    if (file.exists) file.delete();
+  async moveToTemporaryDirectory(localFile) {
+    const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = new File(localFile.uri);
+    await file.move(directory);
+    return { ...localFile, uri: file.uri };
   },
+
+  deleteFile,
 
   // React Native's FormData streams a file that is described by this object.
   createFormPart: async ({ uri, name, mimeType }) =>

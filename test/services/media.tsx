@@ -41,6 +41,7 @@ export function createFakeMediaService() {
       name: 'photo.jpg',
       mimeType: 'image/jpeg',
     })),
+    moveToTemporaryDirectory: jest.fn(async (file: LocalFile) => file),
     deleteFile: (uri: string) => void files.delete(uri),
     createFormPart: async (file: LocalFile) => new Blob([file.uri]),
   };

@@ -63,6 +63,7 @@ export function DateField({
         isVisible={isOpen}
         initialDate={value ?? dayjs().subtract(initialYearsAgo, 'year').format(DATE_FORMAT)}
         maximumDate={dayjs().format(DATE_FORMAT)}
+        startsWithYear={initialYearsAgo > 0}
         onSelect={selectDate}
         onClose={() => setIsOpen(false)}
       />

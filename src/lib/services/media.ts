@@ -32,6 +32,8 @@ export interface DatePickerProps {
   /** Dates are calendar dates, `YYYY-MM-DD`. */
   initialDate: string;
   maximumDate: string;
+  /** Where the picker shows a calendar, it asks for the year first. */
+  startsWithYear: boolean;
   isVisible: boolean;
   onSelect: (date: string) => void;
   onClose: () => void;
@@ -47,6 +49,8 @@ export interface MediaService {
   pickImage(): Promise<LocalImage | null>;
   /** Returns a new JPEG file whose longer side is at most `maxSide` pixels. */
   resizeImage(image: LocalImage, maxSide: number): Promise<LocalFile>;
+  /** Moves `file` to a directory that is emptied at launch, in case the app is killed with it. */
+  moveToTemporaryDirectory(file: LocalFile): Promise<LocalFile>;
   deleteFile(uri: string): void;
   /** Returns what this platform's `FormData` accepts as the content of `file`. */
   createFormPart(file: LocalFile): Promise<Blob>;

@@ -16,6 +16,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useDeviceServices } from '@/context/device-services';
 import { useColors } from '@/hooks/use-colors';
 import { useContentPadding } from '@/hooks/use-content-padding';
+import { useIsMounted } from '@/hooks/use-is-mounted';
 import { prepareImageUpload } from '@/lib/images';
 import type { LocalFile, LocalImage } from '@/lib/services/media';
 
@@ -39,9 +40,16 @@ export function PhotoCapture({
   const { media } = useDeviceServices();
   const colors = useColors();
   const contentPadding = useContentPadding();
+  const isMounted = useIsMounted();
   const { permission, requestPermission } = useCameraPermission();
   const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
   const { title, previewQuestion } = PHOTO_KINDS[kind];
+
+  async function preparePhoto(image: LocalImage): Promise<void> {
+    const photo = await media.moveToTemporaryDirectory(await prepareImageUpload(media, image));
+    if (isMounted()) onFileChange(photo);
+    else media.deleteFile(photo.uri);
+  }
 
   async function acquirePhoto(
     getImage: () => Promise<LocalImage | null | undefined>,
@@ -49,7 +57,7 @@ export function PhotoCapture({
     setStatus('busy');
     try {
       const image = await getImage();
-      if (image) onFileChange(await prepareImageUpload(media, image));
+      if (image) await preparePhoto(image);
       setStatus('idle');
     } catch {
       setStatus('failed');

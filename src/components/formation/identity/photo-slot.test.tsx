@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildOrder, ORDER_PATH, pressButton, renderWizard } from '@test/formation';
+import { advanceTime } from '@test/render-app';
 
 const UPLOAD_ROUTE = `POST ${ORDER_PATH}/people/sam/photos`;
 
@@ -18,6 +19,16 @@ it('deletes every local copy once the photo is uploaded', async () => {
 
   expect(api.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
   expect(services.media.files.size).toBe(0);
+});
+
+it('holds the photo where the next launch deletes it', async () => {
+  const { services } = await takeSelfie();
+
+  const [uri] = services.media.files;
+
+  expect(services.media.moveToTemporaryDirectory).toHaveBeenCalledWith(
+    expect.objectContaining({ uri }),
+  );
 });
 
 it('deletes the photo on Retake', async () => {
@@ -44,6 +55,22 @@ it('deletes a photo that failed to upload on leaving the step', async () => {
   await pressButton('Use photo');
 
   await pressButton('Back');
+
+  expect(services.media.files.size).toBe(0);
+});
+
+it('deletes a photo that is resized after the camera has closed', async () => {
+  const { services } = await renderWizard('step=identity');
+  const resizeImage = services.media.resizeImage.getMockImplementation()!;
+  services.media.resizeImage.mockImplementation(async (image, maxSide) => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return resizeImage(image, maxSide);
+  });
+  await pressButton('Take a selfie for Sam Okafor');
+  await pressButton('Take photo');
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1)!);
+  await advanceTime(1000);
 
   expect(services.media.files.size).toBe(0);
 });

@@ -144,7 +144,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  thumbnail: { height: 98, justifyContent: 'flex-end' },
+  thumbnail: { aspectRatio: 1.55, justifyContent: 'flex-end' },
   progressBar: { height: 4, backgroundColor: colors.accent },
   caption: {
     flexDirection: 'row',
