@@ -1,9 +1,35 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Price } from '@/api/generated';
+import { AppText } from '@/components/ui/app-text';
 import { GroupedList } from '@/components/ui/grouped-list';
-import { KeyValueItem } from '@/components/ui/key-value-item';
+import { SPACING } from '@/constants/theme';
 import { formatPence } from '@/lib/format';
+
+interface PriceRowProps {
+  label: string;
+  pence: number;
+  isTotal?: boolean;
+}
+
+/** Unlike `KeyValueItem`, it keeps the amounts in one column on a narrow screen. */
+function PriceRow({ label, pence, isTotal }: PriceRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <AppText
+        variant={isTotal ? 'heading' : 'body'}
+        color={isTotal ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <AppText variant={isTotal ? 'heading' : 'bodyStrong'} isTabular>
+        {formatPence(pence)}
+      </AppText>
+    </View>
+  );
+}
 
 export function PriceBreakdown({
   packageName,
@@ -14,10 +40,20 @@ export function PriceBreakdown({
 }): ReactElement {
   return (
     <GroupedList hasInsetDividers={false}>
-      <KeyValueItem label="Companies House fee" value={formatPence(price.fee_pence)} />
-      <KeyValueItem label={`${packageName} package`} value={formatPence(price.service_pence)} />
-      <KeyValueItem label="VAT on the package" value={formatPence(price.vat_pence)} />
-      <KeyValueItem label="Total" value={formatPence(price.amount_pence)} valueColor="accent" />
+      <PriceRow label="Companies House fee" pence={price.fee_pence} />
+      <PriceRow label={`${packageName} package`} pence={price.service_pence} />
+      <PriceRow label="VAT on the package" pence={price.vat_pence} />
+      <PriceRow label="Total" pence={price.amount_pence} isTotal />
     </GroupedList>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 14,
+  },
+  label: { flex: 1 },
+});
