@@ -62,6 +62,21 @@ it('saves one form although another is refused', async () => {
   expect(queue.getEntries().map(({ step }) => step)).toEqual(['shareholders']);
 });
 
+it("does not undo a person's newer answers when another form's are retried", async () => {
+  const { queue, save } = createQueue();
+  save.mockRejectedValueOnce(new Error('refused'));
+  queue.stage({ step: 'shareholders' }, { people: [{ id: 'sam', shares_held: '1.5' }] });
+  queue.stage(
+    { step: 'directors', personId: 'sam' },
+    { people: [{ id: 'sam', shares_held: '2' }] },
+  );
+  await queue.flush();
+
+  await queue.flush();
+
+  expect(save).toHaveBeenLastCalledWith({ people: [{ id: 'sam', shares_held: '2' }] });
+});
+
 it('never sends a discarded person', async () => {
   const { queue, save } = createQueue();
   queue.stage({ step: 'shareholders' }, { people: [{ id: 'sam' }, { id: 'jo' }] });

@@ -4,6 +4,7 @@ import { toApiError, type ApiError } from '@/api/errors';
 import { mergeAnswers, type Answers } from '@/lib/formation/answers';
 import { STEPS, type Step } from '@/lib/formation/steps';
 import type { KeyValueStore } from '@/lib/services/security';
+import { readStoredValue } from '@/lib/stored-value';
 
 export const AUTOSAVE_DELAY_MS = 700;
 
@@ -62,6 +63,12 @@ export function restoreAnswers(
   );
 }
 
+/** Two forms edit the same people, and a retry of one must not undo the other's newer answers. */
+function updatePeople(entry: PendingAnswers, people: Answers['people']): PendingAnswers {
+  if (!people || !entry.answers.people) return entry;
+  return { ...entry, answers: mergeAnswers(entry.answers, { people }) };
+}
+
 /** Keeps each form's answers in `storage` from the moment they are typed until they are saved. */
 export class AnswerQueue {
   private entries: PendingAnswers[] = [];
@@ -83,13 +90,14 @@ export class AnswerQueue {
   };
 
   async load(): Promise<void> {
-    const text = await this.storage.getItem(this.storageKey);
-    this.publish(storedEntriesSchema.safeParse(JSON.parse(text ?? '[]')).data ?? []);
+    this.publish((await readStoredValue(this.storage, this.storageKey, storedEntriesSchema)) ?? []);
   }
 
   /** Replaces the form's pending answers, and saves them once typing pauses. */
   stage(location: FormLocation, answers: Answers): void {
-    const otherEntries = this.entries.filter((entry) => !isSameForm(entry, location));
+    const otherEntries = this.entries
+      .filter((entry) => !isSameForm(entry, location))
+      .map((entry) => updatePeople(entry, answers.people));
     const error = findPendingAnswers(this.entries, location)?.error;
     this.store([...otherEntries, { ...location, answers, error }]);
     clearTimeout(this.timer);

@@ -10,6 +10,7 @@ interface AddressFieldsProps {
   onPostcodeChange?: () => void;
 }
 
+/** Avoids the hints `address-line1` and `address-line2`, which Android fills with county and town. */
 export function AddressFields({
   form,
   name,
@@ -22,13 +23,15 @@ export function AddressFields({
         form={form}
         name={`${name}.line_1`}
         label="Building and street"
-        autoComplete="address-line1"
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
       />
       <AnswerField
         form={form}
         name={`${name}.line_2`}
         label="Address line 2 (optional)"
-        autoComplete="address-line2"
+        autoComplete="postal-address-extended"
+        textContentType="streetAddressLine2"
       />
       <AnswerField
         form={form}

@@ -42,7 +42,7 @@ export function FieldGroup({
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACING.md, marginBottom: SPACING.md },
+  group: { gap: SPACING.md, marginTop: SPACING.sm, marginBottom: SPACING.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

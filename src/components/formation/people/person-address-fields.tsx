@@ -19,11 +19,7 @@ interface ServiceAddressOption {
   detail?: string;
 }
 
-export function HomeAddressFields({
-  form,
-  person,
-  hasCountry,
-}: PersonFieldsProps & { hasCountry: boolean }): ReactElement {
+export function HomeAddressFields({ form, person }: PersonFieldsProps): ReactElement {
   const { office } = useWizard().order;
   const [typedAddress, setTypedAddress] = useState(person.home_address);
   const [isAtOffice, setIsAtOffice] = useState(
@@ -52,9 +48,7 @@ export function HomeAddressFields({
           onValueChange={toggleOffice}
         />
       </GroupedList>
-      {(!isAtOffice || hasError) && (
-        <AddressFields form={form} name={HOME_ADDRESS} hasCountry={hasCountry} />
-      )}
+      {(!isAtOffice || hasError) && <AddressFields form={form} name={HOME_ADDRESS} hasCountry />}
     </FieldGroup>
   );
 }

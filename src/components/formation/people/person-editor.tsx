@@ -84,10 +84,10 @@ export function PersonEditor({ personId }: { personId: string }): ReactElement {
       <NameFields {...fieldProps} />
       <RoleFields {...fieldProps} />
       {needsPersonalDetails && <PersonalFields {...fieldProps} />}
-      {needsPersonalDetails && <HomeAddressFields {...fieldProps} hasCountry={false} />}
+      {needsPersonalDetails && <HomeAddressFields {...fieldProps} />}
       <ServiceAddressFields {...fieldProps} />
       {!needsPersonalDetails && person.service_address_source === 'home' && (
-        <HomeAddressFields {...fieldProps} hasCountry />
+        <HomeAddressFields {...fieldProps} />
       )}
       {(savedPerson || findPendingAnswers(pendingAnswers, location)) && (
         <RemovePersonButton personId={personId} />

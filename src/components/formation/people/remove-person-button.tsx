@@ -21,7 +21,13 @@ export function RemovePersonButton({ personId }: { personId: string }): ReactEle
     });
     if (!isConfirmed) return;
     await queue.discardPerson(personId);
-    removal.mutate(undefined, { onSuccess: goToPrevious });
+    if (order.people.some(({ id }) => id === personId)) {
+      removal.mutate(undefined, { onSuccess: goToPrevious });
+    } else {
+      // Nothing waits for this request: it only covers a save whose reply was late or lost.
+      removal.mutate();
+      goToPrevious?.();
+    }
   }
 
   return (

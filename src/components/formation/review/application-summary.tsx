@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/section';
 import { joinDetails } from '@/lib/format';
 import type { FormLocation } from '@/lib/formation/answer-queue';
 import { getPersonName } from '@/lib/formation/labels';
+import { listPeopleWithRole } from '@/lib/formation/people';
 import {
   buildEntries,
   listActivityEntries,
@@ -56,7 +57,7 @@ function buildIdentityEntry(director: OrderPerson): SummaryEntry {
 
 export function ApplicationSummary(): ReactElement {
   const { order } = useWizard();
-  const directors = order.people.filter(({ roles }) => roles.includes('director'));
+  const directors = listPeopleWithRole(order, 'director');
   return (
     <>
       <SummarySection

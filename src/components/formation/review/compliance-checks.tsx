@@ -10,7 +10,7 @@ import { ListItem } from '@/components/ui/list-item';
 import { Section } from '@/components/ui/section';
 import { SurfaceCard } from '@/components/ui/surface-card';
 import { getPersonName } from '@/lib/formation/labels';
-import { STEP_TEXTS } from '@/lib/formation/steps';
+import { STEP_TEXTS } from '@/lib/formation/step-texts';
 
 const APPEARANCES = {
   failed: { icon: 'alert-circle', tone: 'error', actionLabel: 'Fix' },

@@ -3,17 +3,19 @@ import type { ReactElement } from 'react';
 
 import { AddPersonRow } from '@/components/formation/people/add-person-row';
 import { PersonRow } from '@/components/formation/people/person-row';
+import { UnsavedPeople } from '@/components/formation/people/unsaved-people';
 import { StepScreen } from '@/components/formation/wizard/step-screen';
 import { useWizard } from '@/components/formation/wizard/wizard-context';
 import { EmptyView } from '@/components/ui/empty-view';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { Section } from '@/components/ui/section';
 import { describeRoles } from '@/lib/formation/labels';
+import { listPeopleWithRole } from '@/lib/formation/people';
 import { listProblems } from '@/lib/formation/steps';
 
 export function DirectorsStep(): ReactElement {
   const { order, openPerson, goToNext } = useWizard();
-  const directors = order.people.filter(({ roles }) => roles.includes('director'));
+  const directors = listPeopleWithRole(order, 'director');
   const otherPeople = order.people.filter((person) => !directors.includes(person));
   const mainAction =
     directors.length === 0
@@ -22,6 +24,7 @@ export function DirectorsStep(): ReactElement {
 
   return (
     <StepScreen mainAction={mainAction}>
+      <UnsavedPeople />
       {directors.length === 0 ? (
         <EmptyView
           icon="person-add"

@@ -6,11 +6,12 @@ import { StepScreen } from '@/components/formation/wizard/step-screen';
 import { useWizard } from '@/components/formation/wizard/wizard-context';
 import { Banner } from '@/components/ui/banner';
 import { EmptyView } from '@/components/ui/empty-view';
+import { listPeopleWithRole } from '@/lib/formation/people';
 import { listProblems } from '@/lib/formation/steps';
 
 export function IdentityStep(): ReactElement {
   const { order, goToNext } = useWizard();
-  const directors = order.people.filter(({ roles }) => roles.includes('director'));
+  const directors = listPeopleWithRole(order, 'director');
   // Leaving deletes the local photos, so Next waits for one that replaces an earlier photo.
   const isUploading = useIsMutating() > 0;
 

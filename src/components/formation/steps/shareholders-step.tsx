@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnswerField } from '@/components/formation/fields/answer-field';
 import { AddPersonRow } from '@/components/formation/people/add-person-row';
+import { UnsavedPeople } from '@/components/formation/people/unsaved-people';
 import { OwnershipChart } from '@/components/formation/steps/ownership-chart';
 import { ShareholderRow } from '@/components/formation/steps/shareholder-row';
 import { StepScreen } from '@/components/formation/wizard/step-screen';
@@ -18,7 +19,7 @@ import { SPACING } from '@/constants/theme';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { buildShareholding } from '@/lib/formation/answers';
 
-export function ShareholdersStep(): ReactElement {
+function ShareholdersForm(): ReactElement {
   const { people, share_capital: capital } = useWizard().order;
   const isCompact = useIsCompact();
   const form = useAnswerForm({
@@ -49,6 +50,7 @@ export function ShareholdersStep(): ReactElement {
         </View>
       </SurfaceCard>
       <Section title="Shares held">
+        <UnsavedPeople />
         <GroupedList>
           {shareholders.map(
             (person, index) =>
@@ -63,6 +65,12 @@ export function ShareholdersStep(): ReactElement {
       <Banner message="Anyone with more than 25% is a person with significant control. We fill that in next." />
     </StepScreen>
   );
+}
+
+export function ShareholdersStep(): ReactElement {
+  const { people } = useWizard().order;
+  // The form's rows are fixed when it mounts, and a new person's save can end after that.
+  return <ShareholdersForm key={people.map(({ id }) => id).join()} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { ErrorReply, NO_CONNECTION } from '@test/fake-api';
+import { ErrorReply, NO_CONNECTION, type FakeRequest } from '@test/fake-api';
 import {
   buildOrder,
   buildPerson,
@@ -15,6 +15,12 @@ import { advanceTime } from '@test/render-app';
 
 const SAVE_ROUTE = `PATCH ${ORDER_PATH}`;
 const OFFLINE = { routes: { [SAVE_ROUTE]: NO_CONNECTION } };
+
+const REPLY_DELAY_MS = 2000;
+
+function delayReply(reply: object) {
+  return () => new Promise((resolve) => setTimeout(resolve, REPLY_DELAY_MS, reply));
+}
 
 function typeTown(text: string) {
   fireEvent.changeText(screen.getByLabelText('Town or city'), text);
@@ -113,6 +119,64 @@ it('restores the typed home address when the office switch is turned off', async
   fireEvent.press(screen.getByRole('switch'));
 
   expect(screen.getByLabelText('Building and street')).toHaveDisplayValue('14 Elm Row');
+});
+
+it('stays where the user went while Next was saving', async () => {
+  await renderWizard('step=shareholders', { routes: { [SAVE_ROUTE]: delayReply(buildOrder()) } });
+  await pressButton('Next');
+
+  await pressButton('Back');
+  await advanceTime(REPLY_DELAY_MS);
+
+  expect(screen.getByText('Who runs it?')).toBeOnTheScreen();
+});
+
+it.each([
+  ['directors', 'Add another director'],
+  ['shareholders', 'Add a shareholder'],
+  ['control', 'Add someone with control'],
+])('reopens an unsaved new person from the %s step', async (step, addLabel) => {
+  await renderWizard(`step=${step}`, OFFLINE);
+  await pressButton(addLabel);
+  fireEvent.changeText(screen.getByLabelText('First and middle names'), 'Jo');
+  await pressButton('Back');
+
+  await pressButton(/Jo/);
+
+  expect(screen.getByLabelText('First and middle names')).toHaveDisplayValue('Jo');
+});
+
+it('returns to the step after removing a person who was never saved', async () => {
+  await renderWizard('step=directors', OFFLINE);
+  await pressButton('Add another director');
+  fireEvent.changeText(screen.getByLabelText('First and middle names'), 'Jo');
+
+  await pressButton('Remove person');
+  await pressButton('Remove');
+
+  expect(screen.getByText('Who runs it?')).toBeOnTheScreen();
+});
+
+it('lists a new shareholder whose save ends after going back', async () => {
+  const saveOrder = ({ body }: FakeRequest) =>
+    buildOrder({
+      people: [buildPerson(), buildPerson({ id: body.people[0].id, full_name: 'Jo' })],
+    });
+  await renderWizard('step=shareholders', { routes: { [SAVE_ROUTE]: saveOrder } });
+  await pressButton('Add a shareholder');
+  fireEvent.changeText(screen.getByLabelText('First and middle names'), 'Jo');
+
+  await pressButton('Back');
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Shares held by Jo')).toBeOnTheScreen();
+});
+
+it('shows the country of a home address that differs from the country of residence', async () => {
+  const order = buildOrder({ people: [buildPerson({ country_of_residence: 'France' })] });
+  await renderWizard('step=directors&person=sam', { order });
+
+  expect(screen.getByLabelText('Country')).toHaveDisplayValue('United Kingdom');
 });
 
 it('opens the step of a failed check and returns to the review', async () => {

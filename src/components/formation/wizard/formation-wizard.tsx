@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
 import type { Order } from '@/api/generated';
@@ -37,6 +38,8 @@ export function FormationWizard({ order }: { order: Order }): ReactNode {
   const StepComponent = STEP_COMPONENTS[step];
   return (
     <WizardContext value={{ order, ...loadedQueue, ...navigation }}>
+      {/* The iOS back swipe would close the whole wizard where the user expects one step back. */}
+      <Stack.Screen options={{ gestureEnabled: !navigation.goToPrevious }} />
       {personId ? <PersonEditor key={personId} personId={personId} /> : <StepComponent />}
     </WizardContext>
   );

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { STEP_TEXTS } from '@/lib/formation/steps';
+import { STEP_TEXTS } from '@/lib/formation/step-texts';
 
 export function HelpButton(): ReactElement {
   const { title, help } = STEP_TEXTS[useWizard().location.step];

@@ -12,7 +12,7 @@ import { Banner } from '@/components/ui/banner';
 import type { IconName } from '@/components/ui/icon';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SPACING } from '@/constants/theme';
-import { STEP_TEXTS } from '@/lib/formation/steps';
+import { STEP_TEXTS } from '@/lib/formation/step-texts';
 import { goBack } from '@/lib/navigation';
 
 interface StepScreenProps extends PropsWithChildren {

@@ -5,6 +5,7 @@ import { useForm, useWatch, type FieldPath, type UseFormReturn } from 'react-hoo
 import type { Order } from '@/api/generated';
 import { getOrderKey } from '@/api/orders';
 import { useWizard } from '@/components/formation/wizard/wizard-context';
+import { useIsMounted } from '@/hooks/use-is-mounted';
 import { findPendingAnswers, restoreAnswers } from '@/lib/formation/answer-queue';
 import { mapProblemsToFields, type Answers } from '@/lib/formation/answers';
 import { listProblems, type Step } from '@/lib/formation/steps';
@@ -33,6 +34,7 @@ interface AnswerFormOptions {
 export function useAnswerForm({ savedAnswers, steps, personId }: AnswerFormOptions): AnswerForm {
   const { order, queue, pendingAnswers, location, isOpenedFromReview, goToNext } = useWizard();
   const queryClient = useQueryClient();
+  const isMounted = useIsMounted();
   const pending = findPendingAnswers(pendingAnswers, location);
   const { control, getValues, setFocus, setValue, subscribe } = useForm<Answers>({
     defaultValues: restoreAnswers(savedAnswers, pendingAnswers, location),
@@ -65,6 +67,7 @@ export function useAnswerForm({ savedAnswers, steps, personId }: AnswerFormOptio
     setIsSubmitting(true);
     queue.stage(location, structuredClone(getValues()));
     await queue.flush();
+    if (!isMounted()) return;
     setIsSubmitting(false);
 
     const unsaved = findPendingAnswers(queue.getEntries(), location);
