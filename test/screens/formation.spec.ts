@@ -62,7 +62,8 @@ test('start without packages', async ({ page }) => {
       json: { is_available: false, items: [] },
     }),
   );
-  await getButton(page, 'Retry').last().click();
+  await page.route(`${API_URL}/orders`, (route) => route.continue());
+  await page.reload();
   await captureText(page, 'Formation isn’t available', 'start-unavailable');
 });
 
@@ -117,9 +118,18 @@ test('directors', async ({ page }) => {
   await getField(page, 'First and middle names').fill('Sam');
   await selectBirthDate(page, '2020-02-29');
   await getButton(page, 'Save person').click();
-  await captureText(page, 'A director must be 16 or over.', 'person', 2200);
+  await captureText(page, 'A director must be 16 or over.', 'person', 2300);
   await getButton(page, 'Back').click();
   await captureText(page, 'Add another director', 'directors');
+});
+
+test('unsaved person', async ({ page }) => {
+  await openDraft(page, 'directors', { people: buildPeople() });
+  await getButton(page, 'Add another director').click();
+  await goOffline(page);
+  await getField(page, 'First and middle names').fill('Priya');
+  await getButton(page, 'Back').click();
+  await captureText(page, 'Kept on this phone', 'directors-unsaved');
 });
 
 test('shares and control', async ({ page }) => {
