@@ -95,6 +95,14 @@ it('signs out while offline, and revokes the token once back online', async () =
   expect(api.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe('Bearer test-token');
 });
 
+it('deletes the cached PDFs at sign-out', async () => {
+  const { services } = await renderSettings();
+
+  await signOut();
+
+  expect(services.documents.deleteCachedPdfs).toHaveBeenCalledTimes(1);
+});
+
 it('forgets the recently viewed companies at sign-out', async () => {
   const status = { key: 'active', label: 'Active', tone: 'success' } as const;
   await writeRecentCompanies([{ number: '08412207', name: 'ACME LTD', town: null, status }]);

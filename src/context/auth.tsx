@@ -45,7 +45,8 @@ async function revokeSignedOutToken(sessionStore: SessionStore): Promise<void> {
 
 /** Provides the session, and renders `children` once the stored one has been read. */
 export function AuthProvider({ children }: PropsWithChildren): ReactNode {
-  const { secureStore } = useDeviceServices().security;
+  const { documents, security } = useDeviceServices();
+  const { secureStore } = security;
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
@@ -118,7 +119,8 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
     if (!isSignedOut) return;
     void queryClient.resetQueries({ queryKey: [ACCOUNT_SCOPE] });
     void accountStorage.clear();
-  }, [isSignedOut, queryClient, accountStorage]);
+    documents.deleteCachedPdfs();
+  }, [isSignedOut, queryClient, accountStorage, documents]);
 
   useEffect(() => {
     if (isSignedOut && isOnline) void revokeSignedOutToken(sessionStore);

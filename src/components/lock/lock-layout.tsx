@@ -15,6 +15,7 @@ interface LockLayoutProps extends PropsWithChildren {
 /** The logo, with any text under it and `children` as buttons at the bottom. */
 export function LockLayout({ title, message, children }: LockLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useAnnouncement(message);
   return (
     <ScreenLayout>
       <ScrollView

@@ -64,7 +64,7 @@ export function buildPrivacyFacts(retentionYears: number | undefined): FactGroup
         {
           icon: 'phone-portrait',
           title: 'Kept when you sign out',
-          text: 'Your theme and the lock setting. Saved search results and company records, for use offline. A copy of the last PDF you shared.',
+          text: 'Your theme and the lock setting. Saved search results and company records, for use offline. A copy of the last PDF you shared, until you sign out.',
         },
         {
           icon: 'finger-print',

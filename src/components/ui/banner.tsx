@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TextButton } from '@/components/ui/text-button';
 import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
@@ -26,6 +27,7 @@ interface BannerProps {
 export function Banner({ message, tone = 'accent', icon, action }: BannerProps): ReactElement {
   const colors = useColors();
   const isCompact = useIsCompact();
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
