@@ -12,10 +12,11 @@ from django.utils import timezone
 
 from duly.monitoring import schedule
 from duly.monitoring.coverage import is_stream_healthy
+from duly.monitoring.models import AlertDelivery
 from duly.monitoring.observations import MIN_REQUESTS_PER_POLL
 from duly.monitoring.polling import PollOutcome, poll_company
-from duly.monitoring.pushes import send_due_pushes
 from duly.monitoring.watches import purge_removed_watches
+from duly.notifications.outbox import send_due_pushes
 from duly.register.client import RegisterClient
 from duly.register.errors import RegisterError
 from duly.register.quota import Priority, get_remaining_quota
@@ -54,7 +55,7 @@ def run_monitoring_pass() -> PassReport:
     """Start a run and do its polls and pushes in this process, unpaced, while the quota lasts."""
     start_monitoring_run()
     outcomes = Counter(poll_companies(periodic_priority=Priority.MONITORING))
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
     return PassReport(
         checked_count=outcomes[PollOutcome.UNCHANGED] + outcomes[PollOutcome.CHANGED],
         changed_count=outcomes[PollOutcome.CHANGED],

@@ -7,7 +7,7 @@ from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
-from duly.notifications.models import PushStatus
+from duly.notifications.models import PushMessage, PushStatus, StoredPush
 from duly.register.records import Status
 from duly.register.statuses import describe_status, is_serious_status
 
@@ -159,7 +159,7 @@ class ChangeEvent(models.Model):
         return str(self.id)
 
 
-class AlertDelivery(models.Model):
+class AlertDelivery(StoredPush):
     """A change event in one user's feed, and the state of its push."""
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
@@ -172,9 +172,6 @@ class AlertDelivery(models.Model):
     # A copy of the event's, so that one index serves the feed.
     detected_at = models.DateTimeField()
     read_at = models.DateTimeField(null=True)
-    push_status = models.CharField(max_length=7, choices=PushStatus, default=PushStatus.PENDING)
-    push_attempt_count = models.PositiveSmallIntegerField(default=0)
-    push_due_at = models.DateTimeField()
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["event", "user"], name="alert_unique")]
@@ -190,6 +187,20 @@ class AlertDelivery(models.Model):
 
     def __str__(self) -> str:
         return str(self.id)
+
+    def build_message(self) -> PushMessage:
+        return PushMessage(
+            user_id=self.user_id,
+            title=self.event.company_name,
+            body=self.event.summary,
+            data={
+                "type": "alert",
+                "alert_id": str(self.id),
+                "company_number": self.event.company_number,
+                "section": self.event.section,
+            },
+            collapse_id=str(self.id),
+        )
 
 
 class MonitoringRun(models.Model):

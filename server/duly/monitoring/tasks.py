@@ -10,8 +10,9 @@ from duly.monitoring.job import (
     start_missed_run,
     start_monitoring_run,
 )
+from duly.monitoring.models import AlertDelivery
 from duly.monitoring.polling import PollOutcome
-from duly.monitoring.pushes import send_due_pushes
+from duly.notifications.outbox import send_due_pushes
 
 # A task then gives up its worker, so that polls, pushes and other apps' tasks take turns.
 TIME_LIMIT_SECONDS = 10
@@ -39,6 +40,8 @@ def poll_due_companies() -> None:
 
 @shared_task
 def send_pending_alerts() -> None:
-    is_finished = send_due_pushes(time_limit_seconds=TIME_LIMIT_SECONDS)
+    is_finished = send_due_pushes(
+        AlertDelivery.objects.all(), time_limit_seconds=TIME_LIMIT_SECONDS
+    )
     if not is_finished:
         enqueue_on_commit(send_pending_alerts)

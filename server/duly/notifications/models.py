@@ -1,4 +1,6 @@
 import uuid
+from collections.abc import Mapping
+from typing import TypedDict
 
 from django.conf import settings
 from django.db import models
@@ -36,7 +38,30 @@ class Device(models.Model):
         return str(self.id)
 
 
-class QueuedPush(models.Model):
+class PushMessage(TypedDict):
+    user_id: uuid.UUID
+    title: str
+    body: str
+    data: Mapping[str, str]
+    collapse_id: str
+
+
+class StoredPush(models.Model):
+    """The delivery state of a row that `outbox.send_due_pushes` sends."""
+
+    push_status = models.CharField(max_length=7, choices=PushStatus, default=PushStatus.PENDING)
+    push_attempt_count = models.PositiveSmallIntegerField(default=0)
+    # The time of the next attempt. While a worker is sending the row, the end of its lease.
+    push_due_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+    def build_message(self) -> PushMessage:
+        raise NotImplementedError
+
+
+class QueuedPush(StoredPush):
     """An outbox row: a push that commits together with the change that it announces."""
 
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="pushes")
@@ -44,18 +69,25 @@ class QueuedPush(models.Model):
     body = models.TextField()
     data = models.JSONField()
     collapse_id = models.CharField(max_length=MAX_COLLAPSE_ID_LENGTH)
-    status = models.CharField(max_length=7, choices=PushStatus, default=PushStatus.PENDING)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # The time of the next attempt. While a worker is sending the row, the end of its lease.
-    due_at = models.DateTimeField(default=timezone.now)
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     class Meta:
         indexes = [
             models.Index(
-                fields=["due_at"], condition=Q(status=PushStatus.PENDING), name="pending_pushes"
+                fields=["push_due_at"],
+                condition=Q(push_status=PushStatus.PENDING),
+                name="pending_pushes",
             )
         ]
 
     def __str__(self) -> str:
         return f"push {self.pk}"
+
+    def build_message(self) -> PushMessage:
+        return PushMessage(
+            user_id=self.user_id,
+            title=self.title,
+            body=self.body,
+            data=self.data,
+            collapse_id=self.collapse_id,
+        )

@@ -17,7 +17,7 @@ def queue_push(
     """
     recipient_ids = set(user_ids)
     QueuedPush.objects.filter(
-        user_id__in=recipient_ids, collapse_id=collapse_id, status=PushStatus.PENDING
+        user_id__in=recipient_ids, collapse_id=collapse_id, push_status=PushStatus.PENDING
     ).delete()
     QueuedPush.objects.bulk_create(
         QueuedPush(

@@ -1,11 +1,12 @@
 from celery import shared_task
 
 from duly.notifications import outbox
+from duly.notifications.models import QueuedPush
 
 
 @shared_task
 def send_pending_pushes() -> None:
-    outbox.send_due_pushes()
+    outbox.send_due_pushes(QueuedPush.objects.all())
 
 
 @shared_task

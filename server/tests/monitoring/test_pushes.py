@@ -4,7 +4,8 @@ import pytest
 
 from duly.monitoring import tasks
 from duly.monitoring.job import run_monitoring_pass
-from duly.monitoring.pushes import send_due_pushes
+from duly.monitoring.models import AlertDelivery
+from duly.notifications.outbox import send_due_pushes
 from tests.monitoring.factories import AlertFactory
 from tests.monitoring.support import WITH_MARKUP_NAME, follow
 from tests.notifications.factories import DeviceFactory
@@ -22,7 +23,7 @@ def get_push_status(alert):
 
 
 def test_push_names_its_alert_and_section(alert, push_sender):
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
 
     [push] = push_sender.get_pushes()
     assert push.collapse_id == str(alert.id)
@@ -48,30 +49,30 @@ def test_markup_reaches_the_push_as_literal_text(follower, register, push_sender
 def test_push_is_skipped_without_a_device(db):
     alert = AlertFactory()
 
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
 
     assert get_push_status(alert) == "skipped"
 
 
 def test_failed_push_is_retried(alert, push_sender, clock, settings):
     push_sender.set_failing(True)
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
     push_sender.set_failing(False)
 
     clock.shift(timedelta(seconds=settings.PUSH_RETRY_DELAYS_SECONDS[0]))
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
 
     assert get_push_status(alert) == "sent"
 
 
 def test_push_fails_after_the_last_retry(alert, push_sender, clock, settings):
     push_sender.set_failing(True)
-    send_due_pushes()
+    send_due_pushes(AlertDelivery.objects.all())
 
     for delay_seconds in settings.PUSH_RETRY_DELAYS_SECONDS:
         assert get_push_status(alert) == "pending"
         clock.shift(timedelta(seconds=delay_seconds))
-        send_due_pushes()
+        send_due_pushes(AlertDelivery.objects.all())
 
     assert get_push_status(alert) == "failed"
 

@@ -65,7 +65,7 @@ def test_push_for_user_without_device_is_skipped(user):
 
     send_pending_pushes()
 
-    assert QueuedPush.objects.get().status == PushStatus.SKIPPED
+    assert QueuedPush.objects.get().push_status == PushStatus.SKIPPED
 
 
 def test_failed_push_is_retried_only_after_delay(device, push_sender, settings):
@@ -78,7 +78,7 @@ def test_failed_push_is_retried_only_after_delay(device, push_sender, settings):
     assert push_sender.get_pushes() == []
 
     send_after_delay(timedelta(seconds=settings.PUSH_RETRY_DELAYS_SECONDS[0]))
-    assert QueuedPush.objects.get().status == PushStatus.SENT
+    assert QueuedPush.objects.get().push_status == PushStatus.SENT
 
 
 def test_push_is_marked_failed_after_last_retry(device, push_sender, settings):
@@ -89,13 +89,13 @@ def test_push_is_marked_failed_after_last_retry(device, push_sender, settings):
         send_after_delay(timedelta(hours=hours))
 
     push = QueuedPush.objects.get()
-    assert push.status == PushStatus.FAILED
-    assert push.attempt_count == len(settings.PUSH_RETRY_DELAYS_SECONDS) + 1
+    assert push.push_status == PushStatus.FAILED
+    assert push.push_attempt_count == len(settings.PUSH_RETRY_DELAYS_SECONDS) + 1
 
 
 def test_push_claimed_by_dead_worker_is_sent_after_lease(device, push_sender, settings):
     queue_order_push(device.user)
-    claim_due_push()
+    claim_due_push(QueuedPush.objects.all())
 
     send_pending_pushes()
     assert push_sender.get_pushes() == []

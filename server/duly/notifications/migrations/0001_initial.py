@@ -36,14 +36,14 @@ class Migration(migrations.Migration):
                 ('body', models.TextField()),
                 ('data', models.JSONField()),
                 ('collapse_id', models.CharField(max_length=64)),
-                ('status', models.CharField(choices=[('pending', 'Pending'), ('sent', 'Sent'), ('failed', 'Failed'), ('skipped', 'Skipped')], default='pending', max_length=7)),
-                ('attempt_count', models.PositiveSmallIntegerField(default=0)),
-                ('due_at', models.DateTimeField(default=django.utils.timezone.now)),
+                ('push_status', models.CharField(choices=[('pending', 'Pending'), ('sent', 'Sent'), ('failed', 'Failed'), ('skipped', 'Skipped')], default='pending', max_length=7)),
+                ('push_attempt_count', models.PositiveSmallIntegerField(default=0)),
+                ('push_due_at', models.DateTimeField(default=django.utils.timezone.now)),
                 ('created_at', models.DateTimeField(db_index=True, default=django.utils.timezone.now)),
                 ('user', models.ForeignKey(on_delete=django.db.models.deletion.CASCADE, related_name='pushes', to=settings.AUTH_USER_MODEL)),
             ],
             options={
-                'indexes': [models.Index(condition=models.Q(('status', 'pending')), fields=['due_at'], name='pending_pushes')],
+                'indexes': [models.Index(condition=models.Q(('push_status', 'pending')), fields=['push_due_at'], name='pending_pushes')],
             },
         ),
     ]
