@@ -4,14 +4,12 @@ from django.core.files.storage import default_storage
 from django.http import FileResponse, Http404, HttpRequest, HttpResponseForbidden
 from django.http.response import HttpResponseBase
 from django.urls import path
-from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
 from dev.storage import is_signature_valid
 
 
 @require_safe
-@never_cache
 def serve_file(request: HttpRequest, file_path: str) -> HttpResponseBase:
     if not is_signature_valid(file_path, request.GET.get("signature", "")):
         return HttpResponseForbidden("The signature is invalid or has expired.")

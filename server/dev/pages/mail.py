@@ -5,12 +5,10 @@ from datetime import datetime
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
 from django.urls import path
-from django.views.decorators.cache import never_cache
 
 from dev.mail_sink import list_messages
 
 
-@never_cache
 def show_messages(request: HttpRequest) -> HttpResponse:
     messages = [
         {**message, "received_at": datetime.fromisoformat(message["received_at"])}
@@ -19,7 +17,6 @@ def show_messages(request: HttpRequest) -> HttpResponse:
     return render(request, "dev/mail.html", {"messages": messages})
 
 
-@never_cache
 def get_messages(request: HttpRequest) -> JsonResponse:
     recipient = request.GET.get("to", "").strip().lower()
     messages = [message for message in list_messages() if recipient in ("", message["to"])]

@@ -11,7 +11,6 @@ from django.conf import settings
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import redirect, render
 from django.urls import path
-from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_POST
 
@@ -82,7 +81,6 @@ def submit_page(request: HttpRequest) -> str:
 
 
 @csrf_exempt
-@never_cache
 def show_page(request: HttpRequest) -> HttpResponse:
     if request.method == "POST":
         query = {"notice": submit_page(request), "number": request.POST.get("company_number", "")}
@@ -113,7 +111,6 @@ def post_run(request: HttpRequest) -> JsonResponse:
     return JsonResponse(asdict(run_monitoring_pass()))
 
 
-@never_cache
 def list_pushes(request: HttpRequest) -> JsonResponse:
     return JsonResponse({"items": [asdict(push) for push in get_latest_pushes()]})
 
