@@ -6,6 +6,11 @@ import { FakeWebSocket } from './fake-web-socket';
 
 export const ORDER_ID = '0c9a7d52-6f0e-4b55-8d1c-2f6f4f1b7a10';
 export const PAGE_SIZE = 50;
+export const ATTACHMENT = {
+  file: { uri: 'file:///cache/1.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' },
+  width: 400,
+  height: 300,
+};
 
 export function buildMessage(number: number, overrides: Partial<ChatMessage> = {}): ChatMessage {
   return {
@@ -86,7 +91,7 @@ export async function startChatClient(overrides: Partial<ChatClientOptions> = {}
     ...overrides,
   };
   const client = new ChatClient(options);
-  await client.outbox.restore();
+  await client.restore();
   client.connection.start();
   return { client, options, socket: FakeWebSocket.getLatest() };
 }

@@ -35,11 +35,16 @@ export function uploadImageMessage(message: PendingMessage, image: Blob): Promis
   );
 }
 
-export function useMessageImageLink(orderId: string, messageId: string): UseQueryResult<ImageLink> {
+export function useMessageImageLink(
+  orderId: string,
+  messageId: string,
+  { isEnabled = true } = {},
+): UseQueryResult<ImageLink> {
   return useQuery({
     queryKey: [ACCOUNT_SCOPE, 'message-images', orderId, messageId],
     queryFn: ({ signal }) =>
       readData(getMessageImage({ path: { order_id: orderId, message_id: messageId }, signal })),
+    enabled: isEnabled,
     staleTime: IMAGE_LINK_STALE_TIME_MS,
     gcTime: IMAGE_LINK_STALE_TIME_MS,
   });

@@ -56,7 +56,7 @@ function followAppState(client: ChatClient): () => void {
   }
   const unsubscribeFromFocus = focusManager.subscribe(applyAppState);
   const unsubscribeFromNetwork = onlineManager.subscribe(applyAppState);
-  void client.outbox.restore();
+  void client.restore();
   applyAppState();
   return () => {
     unsubscribeFromFocus();

@@ -19,7 +19,7 @@ async function getStoredBodies({ id, token }: { id: string; token: string }) {
   return items.map((message: { body: string }) => message.body);
 }
 
-test('acceptance 12: a message appears live on the other side', async ({ page, openDevice }) => {
+test('a message appears live on the other side', async ({ page, openDevice }) => {
   const chat = await createChat(page);
   const agentPage = await openDevice();
   await page.goto(chat.url);
@@ -52,6 +52,25 @@ test('an unsent message survives a restart and is then sent once', async ({ page
 
   await expect(getRow(page, 'Written in a tunnel')).toContainText('Sent');
   expect(await getStoredBodies(chat)).toEqual(['Written in a tunnel']);
+});
+
+test('typed text survives a restart', async ({ page }) => {
+  await page.goto((await createChat(page)).url);
+  const field = page.getByRole('textbox', { name: 'Message' });
+  await field.fill('Half a question');
+
+  await page.reload();
+
+  await expect(field).toHaveValue('Half a question');
+});
+
+test('the latest message stays in view when a keyboard takes half the height', async ({ page }) => {
+  await openSeededChat(page, 'Quillon Print Ltd');
+  await expect(getRow(page, 'Message 5000')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 422 });
+
+  await expect(getRow(page, 'Message 5000')).toBeInViewport();
 });
 
 test('a message whose acknowledgement is lost is stored once', async ({ page }) => {

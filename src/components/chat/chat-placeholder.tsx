@@ -7,6 +7,7 @@ import { ErrorView } from '@/components/ui/error-view';
 import { ShimmerBlock } from '@/components/ui/shimmer-block';
 import { SPACING } from '@/constants/theme';
 import type { ConversationState } from '@/lib/chat/conversation';
+import { FORMATION_ACTION } from '@/lib/orders/links';
 
 const EMPTY_TEXTS = {
   founder: {
@@ -16,6 +17,10 @@ const EMPTY_TEXTS = {
   agent: {
     title: 'No messages yet',
     message: 'Write to the founder about this application. They get a notification.',
+  },
+  notFound: {
+    title: 'No chat here',
+    message: 'A chat opens after you pay for an application.',
   },
   closed: {
     title: 'This chat is closed',
@@ -41,8 +46,14 @@ export function ChatPlaceholder({ state, onRetry }: ChatPlaceholderProps): React
 
   function renderContent(): ReactElement {
     if (syncError?.status === 404) {
-      const message = 'A chat opens after you pay for an application.';
-      return <EmptyView icon="chatbubbles" tone="neutral" title="No chat here" message={message} />;
+      return (
+        <EmptyView
+          icon="chatbubbles"
+          tone="neutral"
+          action={FORMATION_ACTION}
+          {...EMPTY_TEXTS.notFound}
+        />
+      );
     }
     if (details?.is_closed) {
       return <EmptyView icon="lock-closed" tone="neutral" {...EMPTY_TEXTS.closed} />;

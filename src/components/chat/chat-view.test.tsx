@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as messageRow from '@/components/chat/message-row';
 
-import { buildMessage, createFakeHistory, ORDER_ID } from '../../../test/chat';
-import { ErrorReply, type FakeRequest, type FakeRoutes } from '../../../test/fake-api';
-import { FakeWebSocket } from '../../../test/fake-web-socket';
-import { advanceTime, renderApp } from '../../../test/render-app';
-import { buildUser } from '../../../test/session';
+import { buildMessage, createFakeHistory, ORDER_ID } from '@test/chat';
+import { ErrorReply, type FakeRequest, type FakeRoutes } from '@test/fake-api';
+import { FakeWebSocket } from '@test/fake-web-socket';
+import { advanceTime, renderApp } from '@test/render-app';
+import { buildUser } from '@test/session';
 
 const HISTORY_ROUTE = `GET /orders/${ORDER_ID}/messages`;
 const UPLOAD_ROUTE = `POST /orders/${ORDER_ID}/messages`;
@@ -97,6 +97,21 @@ it('uploads a photo with its caption and leaves no local copy', async () => {
 
   expect(screen.getByText('Like this?')).toBeOnTheScreen();
   expect(services.media.files.size).toBe(0);
+});
+
+it('keeps the viewer open when the upload of its photo ends', async () => {
+  const neverAnswer = () => new Promise(() => undefined);
+  const { api, socket } = await openChat(createFakeHistory(2), { [UPLOAD_ROUTE]: neverAnswer });
+  await press('Attach a photo');
+  await press('Send');
+  await press('View photo');
+  const viewerButton = screen.getByRole('button', { name: 'Zoom in or out' });
+
+  const id = api.getRequests(UPLOAD_ROUTE)[0].body.get('id');
+  const message = buildMessage(3, { id, sender_role: 'founder', image: { width: 4, height: 3 } });
+  act(() => socket.receive({ type: 'message.new', message }));
+
+  expect(viewerButton).toBeOnTheScreen();
 });
 
 it('says why an upload failed and sends it again on request', async () => {

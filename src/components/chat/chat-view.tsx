@@ -75,8 +75,9 @@ export function ChatView({ client, orderId }: ChatViewProps): ReactElement {
         )}
         {isAvailable && (
           <Composer
-            draft={conversation.draft}
-            onSend={(body, attachment) => client.outbox.enqueue(orderId, body, attachment)}
+            drafts={client.drafts}
+            orderId={orderId}
+            onSend={() => client.sendDraft(orderId)}
           />
         )}
       </ScreenLayout>

@@ -11,37 +11,28 @@ import { IconButton } from '@/components/ui/icon-button';
 import { RADII, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/use-colors';
 import { useObservable } from '@/hooks/use-observable';
-import { EMPTY_DRAFT, type Draft } from '@/lib/chat/conversation';
+import { findDraft, type Drafts } from '@/lib/chat/drafts';
 import { countCharacters, MAX_MESSAGE_LENGTH } from '@/lib/chat/message-text';
-import type { Observable } from '@/lib/chat/observable';
-import type { Attachment } from '@/lib/chat/pending-message';
 import { formatCount, formatNumber } from '@/lib/format';
 
 /** The count of remaining characters appears at this value. */
 const COUNTER_THRESHOLD = 200;
 
 interface ComposerProps {
-  draft: Observable<Draft>;
-  onSend: (body: string, attachment: Attachment | null) => void;
+  drafts: Drafts;
+  orderId: string;
+  onSend: () => void;
 }
 
-export function Composer({ draft, onSend }: ComposerProps): ReactElement {
+export function Composer({ drafts, orderId, onSend }: ComposerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { text, attachment } = useObservable(draft);
-  const picker = useAttachmentPicker(draft);
+  const { text, attachment } = findDraft(useObservable(drafts.items), orderId);
+  const picker = useAttachmentPicker((picked) => drafts.setAttachment(orderId, picked));
   const characterCount = countCharacters(text);
   const remainingCount = MAX_MESSAGE_LENGTH - characterCount;
   const hasContent = characterCount > 0 || attachment !== null;
   const canSend = hasContent && remainingCount >= 0 && picker.status !== 'picking';
-
-  function send(): void {
-    // A second tap can arrive before the emptied draft is rendered.
-    const current = draft.get();
-    if (current === EMPTY_DRAFT) return;
-    draft.set(EMPTY_DRAFT);
-    onSend(current.text.trim(), current.attachment);
-  }
 
   return (
     <View style={[styles.composer, { paddingBottom: SPACING.md + insets.bottom }]}>
@@ -63,7 +54,7 @@ export function Composer({ draft, onSend }: ComposerProps): ReactElement {
             icon="close-circle"
             label="Remove photo"
             color="textTertiary"
-            onPress={picker.removeAttachment}
+            onPress={() => drafts.setAttachment(orderId, null)}
           />
         </View>
       )}
@@ -80,9 +71,8 @@ export function Composer({ draft, onSend }: ComposerProps): ReactElement {
         />
         <MessageInput
           value={text}
-          placeholder="Message"
           isInvalid={remainingCount < 0}
-          onChangeText={(nextText) => draft.set({ ...draft.get(), text: nextText })}
+          onChangeText={(nextText) => drafts.setText(orderId, nextText)}
         />
         <IconButton
           icon="arrow-up"
@@ -91,7 +81,7 @@ export function Composer({ draft, onSend }: ComposerProps): ReactElement {
           size={22}
           haptic="impact"
           disabled={!canSend}
-          onPress={send}
+          onPress={onSend}
           style={[styles.sendButton, !canSend && styles.disabledSendButton]}
         />
       </View>

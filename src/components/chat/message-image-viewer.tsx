@@ -10,18 +10,16 @@ interface MessageImageViewerProps {
   onClose: () => void;
 }
 
-function describePhoto({ time }: ChatRow): string {
-  return `Photo · ${formatDay(time)}, ${formatTime(time)}`;
-}
-
+/** One modal shows the local and then the stored photo: iOS cannot swap two modals at once. */
 export function MessageImageViewer({ row, onClose }: MessageImageViewerProps): ReactElement {
-  const uri = row.image?.localUri;
-  if (!uri) return <StoredImageViewer row={row} onClose={onClose} />;
-  return <ImageViewer image={{ uri, label: describePhoto(row) }} onClose={onClose} />;
-}
-
-/** Mounting the query again renews a link that has gone stale since its thumbnail loaded. */
-function StoredImageViewer({ row, onClose }: MessageImageViewerProps): ReactElement {
-  const uri = useMessageImageLink(row.orderId, row.id).data?.url;
-  return <ImageViewer image={uri ? { uri, label: describePhoto(row) } : null} onClose={onClose} />;
+  const localUri = row.image?.localUri;
+  const link = useMessageImageLink(row.orderId, row.id, { isEnabled: !localUri });
+  // A link that is being renewed may have expired since its thumbnail loaded.
+  const storedUri = link.isFetching ? undefined : link.data?.url;
+  const image = {
+    uri: localUri ?? storedUri,
+    label: `Photo · ${formatDay(row.time)}, ${formatTime(row.time)}`,
+    hasFailed: link.isError && !link.isFetching,
+  };
+  return <ImageViewer image={image} onClose={onClose} />;
 }

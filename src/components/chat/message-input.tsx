@@ -9,18 +9,12 @@ const MAX_HEIGHT = 132;
 
 interface MessageInputProps {
   value: string;
-  placeholder: string;
   isInvalid: boolean;
   onChangeText: (text: string) => void;
 }
 
 /** A text field that grows with its content up to `MAX_HEIGHT`, and then scrolls. */
-export function MessageInput({
-  value,
-  placeholder,
-  isInvalid,
-  onChangeText,
-}: MessageInputProps): ReactElement {
+export function MessageInput({ value, isInvalid, onChangeText }: MessageInputProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const colorScheme = use(ColorSchemeContext);
@@ -38,7 +32,7 @@ export function MessageInput({
         autoCapitalize="sentences"
         autoComplete="off"
         keyboardAppearance={colorScheme}
-        placeholder={placeholder}
+        placeholder="Message"
         placeholderTextColor={colors.textTertiary}
         value={value}
         onChangeText={onChangeText}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { Keyboard, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { MessageImageViewer } from '@/components/chat/message-image-viewer';
 import { MessageRow } from '@/components/chat/message-row';
@@ -48,7 +48,14 @@ export function MessageList({
     setIsScrolledUp(distanceToEnd > layoutMeasurement.height * AUTOSCROLL_THRESHOLD);
   }
 
+  function openImage(id: string): void {
+    // The keyboard has its own window, which can stay above a modal.
+    Keyboard.dismiss();
+    setViewedId(id);
+  }
+
   async function confirmDeletion(id: string): Promise<void> {
+    Keyboard.dismiss();
     const isConfirmed = await requestConfirmation({
       icon: 'trash',
       title: 'Delete this message?',
@@ -70,7 +77,7 @@ export function MessageList({
         renderItem={({ item }) => (
           <MessageRow
             row={item}
-            onOpenImage={setViewedId}
+            onOpenImage={openImage}
             onRetry={(id) => outbox.retry(id)}
             onDelete={confirmDeletion}
           />

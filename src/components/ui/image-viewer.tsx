@@ -13,7 +13,10 @@ import { BAR_MAX_FONT_SCALE, COLORS, SPACING } from '@/constants/theme';
 import { ColorSchemeContext } from '@/context/color-scheme';
 
 export interface ViewerImage {
-  uri: string;
+  /** Undefined while the link to the image is being fetched. */
+  uri: string | undefined;
+  /** The link could not be fetched. */
+  hasFailed?: boolean;
   /** The title, which is also the image's accessible name. */
   label: string;
 }
@@ -53,9 +56,9 @@ export function ImageViewer({ image, onClose }: ImageViewerProps): ReactElement 
   );
 }
 
-function FittedImage({ uri, label }: ViewerImage): ReactElement {
+function FittedImage({ uri, label, hasFailed }: ViewerImage): ReactElement {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  if (status === 'failed') {
+  if (hasFailed || status === 'failed') {
     return (
       <EmptyView
         icon="image"
@@ -68,18 +71,20 @@ function FittedImage({ uri, label }: ViewerImage): ReactElement {
   return (
     <View style={styles.content}>
       {status === 'loading' && <ActivityIndicator aria-label="Loading" color={COLORS.dark.text} />}
-      <Image
-        accessible
-        accessibilityLabel={label}
-        source={{ uri }}
-        contentFit="contain"
-        cachePolicy="none"
-        allowDownscaling={false}
-        draggable={false}
-        onLoad={() => setStatus('loaded')}
-        onError={() => setStatus('failed')}
-        style={StyleSheet.absoluteFill}
-      />
+      {uri ? (
+        <Image
+          accessible
+          accessibilityLabel={label}
+          source={{ uri }}
+          contentFit="contain"
+          cachePolicy="none"
+          allowDownscaling={false}
+          draggable={false}
+          onLoad={() => setStatus('loaded')}
+          onError={() => setStatus('failed')}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }

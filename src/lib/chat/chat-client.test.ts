@@ -1,4 +1,6 @@
-import { buildMessage, ORDER_ID, reconnect, startChatClient } from '../../../test/chat';
+import { UNREAD_REPORT_INTERVAL_MS } from '@/lib/chat/chat-client';
+
+import { buildMessage, ORDER_ID, reconnect, startChatClient } from '@test/chat';
 
 afterEach(() => jest.clearAllTimers());
 
@@ -26,4 +28,15 @@ it('reports only changed unread counts on a message for a chat that is not open'
   expect(options.onUnreadCountsChanged).toHaveBeenCalledTimes(1);
   expect(options.onOrdersChanged).not.toHaveBeenCalled();
   expect(options.fetchPage).not.toHaveBeenCalled();
+});
+
+it('reports a burst of messages once at its start and once after its end', async () => {
+  const { options, socket } = await startChatClient();
+
+  for (let number = 1; number <= 20; number++) {
+    socket.receive({ type: 'message.new', message: buildMessage(number) });
+  }
+  await jest.advanceTimersByTimeAsync(3 * UNREAD_REPORT_INTERVAL_MS);
+
+  expect(options.onUnreadCountsChanged).toHaveBeenCalledTimes(2);
 });

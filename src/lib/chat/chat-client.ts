@@ -1,8 +1,13 @@
 import type { ChatMessage, MessagePage } from '@/api/generated';
 import { Connection, type ConnectionOptions } from '@/lib/chat/connection';
 import { Conversation, type PageQuery } from '@/lib/chat/conversation';
+import { Drafts } from '@/lib/chat/drafts';
 import type { ServerFrame } from '@/lib/chat/frames';
 import { Outbox, type OutboxOptions } from '@/lib/chat/outbox';
+import { throttleCallback } from '@/lib/chat/throttle';
+
+/** An agent receives the events of every chat, and each report causes requests. */
+export const UNREAD_REPORT_INTERVAL_MS = 500;
 
 export interface ChatClientOptions
   extends Omit<ConnectionOptions, 'onFrame'>, Omit<OutboxOptions, 'connection' | 'onUploaded'> {
@@ -16,8 +21,10 @@ export interface ChatClientOptions
 export class ChatClient {
   readonly connection: Connection;
   readonly outbox: Outbox;
+  readonly drafts: Drafts;
 
   private readonly conversations = new Map<string, Conversation>();
+  private readonly reportUnreadChange: () => void;
 
   constructor(private readonly options: ChatClientOptions) {
     this.connection = new Connection({ ...options, onFrame: (frame) => this.handleFrame(frame) });
@@ -26,16 +33,32 @@ export class ChatClient {
       connection: this.connection,
       onUploaded: (message) => this.receiveMessage(message),
     });
+    this.drafts = new Drafts(options);
+    this.reportUnreadChange = throttleCallback(
+      options.onUnreadCountsChanged,
+      UNREAD_REPORT_INTERVAL_MS,
+    );
+  }
+
+  /** Loads the unsent messages and drafts of an earlier run. */
+  async restore(): Promise<void> {
+    await Promise.all([this.outbox.restore(), this.drafts.restore()]);
   }
 
   /** Stops for good after sign-out, and deletes the photos that were not sent. */
   discard(): void {
     this.connection.stop();
     this.outbox.discard();
-    for (const conversation of this.conversations.values()) {
-      const { attachment } = conversation.draft.get();
-      if (attachment) this.options.deleteFile(attachment.file.uri);
-    }
+    this.drafts.discard();
+  }
+
+  /** Moves the order's draft to the outbox. An empty draft, as after a double tap, is ignored. */
+  sendDraft(orderId: string): void {
+    const { text, attachment } = this.drafts.getDraft(orderId);
+    const body = text.trim();
+    if (!body && !attachment) return;
+    this.outbox.enqueue(orderId, body, attachment);
+    this.drafts.clearDraft(orderId);
   }
 
   getConversation(orderId: string): Conversation {
@@ -69,7 +92,7 @@ export class ChatClient {
         break;
       case 'message.new':
         this.receiveMessage(frame.message);
-        this.options.onUnreadCountsChanged();
+        this.reportUnreadChange();
         break;
       case 'message.accepted':
         this.receiveMessage(frame.message);
@@ -79,7 +102,7 @@ export class ChatClient {
         break;
       case 'message.read':
         this.conversations.get(frame.order_id)?.receiveReadNumber(frame.reader_role, frame.number);
-        this.options.onUnreadCountsChanged();
+        this.reportUnreadChange();
         break;
       case 'order.updated':
         this.options.onOrdersChanged();

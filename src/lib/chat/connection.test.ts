@@ -6,8 +6,8 @@ import {
 } from '@/lib/chat/connection';
 import { CLOSE_CODES } from '@/lib/chat/frames';
 
-import { startChatClient } from '../../../test/chat';
-import { FakeWebSocket } from '../../../test/fake-web-socket';
+import { startChatClient } from '@test/chat';
+import { FakeWebSocket } from '@test/fake-web-socket';
 
 function measureReconnectDelay() {
   const startTime = Date.now();

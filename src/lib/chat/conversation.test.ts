@@ -2,13 +2,7 @@ import { createOfflineError } from '@/api/errors';
 import { HEARTBEAT_INTERVAL_MS } from '@/lib/chat/connection';
 import type { PageQuery } from '@/lib/chat/conversation';
 
-import {
-  createFakeHistory,
-  flushPromises,
-  ORDER_ID,
-  reconnect,
-  startChatClient,
-} from '../../../test/chat';
+import { createFakeHistory, flushPromises, ORDER_ID, reconnect, startChatClient } from '@test/chat';
 
 async function openConversation(messageCount: number) {
   const history = createFakeHistory(messageCount);

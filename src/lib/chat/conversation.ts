@@ -3,7 +3,6 @@ import type { ChatMessage, ConversationStatus, MessagePage } from '@/api/generat
 import type { Connection } from '@/lib/chat/connection';
 import type { ChatRole } from '@/lib/chat/frames';
 import { Observable } from '@/lib/chat/observable';
-import type { Attachment } from '@/lib/chat/pending-message';
 
 export interface PageQuery {
   before?: number;
@@ -20,13 +19,6 @@ export interface ConversationState {
   syncError: ApiError | null;
   olderPageStatus: 'idle' | 'loading' | 'failed';
 }
-
-export interface Draft {
-  text: string;
-  attachment: Attachment | null;
-}
-
-export const EMPTY_DRAFT: Draft = { text: '', attachment: null };
 
 export interface ConversationOptions {
   orderId: string;
@@ -56,8 +48,6 @@ export class Conversation {
     syncError: null,
     olderPageStatus: 'idle',
   });
-  /** Separate from `state`, so that typing renders no message. It outlives the screen. */
-  readonly draft = new Observable(EMPTY_DRAFT);
 
   private isOpen = false;
   private isSyncing = false;

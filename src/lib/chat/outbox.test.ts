@@ -2,20 +2,16 @@ import { ApiError, createOfflineError } from '@/api/errors';
 import { OUTBOX_STORAGE_KEY } from '@/lib/chat/outbox';
 
 import {
+  ATTACHMENT,
   buildMessage,
   createMemoryStorage,
   flushPromises,
   ORDER_ID,
   reconnect,
   startChatClient,
-} from '../../../test/chat';
-import type { FakeWebSocket } from '../../../test/fake-web-socket';
+} from '@test/chat';
+import type { FakeWebSocket } from '@test/fake-web-socket';
 
-const ATTACHMENT = {
-  file: { uri: 'file:///cache/1.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' },
-  width: 400,
-  height: 300,
-};
 const REFUSAL = { code: 'invalid', message: 'Refused.', field_errors: {} };
 
 function getSentBodies(socket: FakeWebSocket) {

@@ -3,24 +3,21 @@ import { randomUUID } from 'expo-crypto';
 import { toApiError } from '@/api/errors';
 import type { ChatMessage } from '@/api/generated';
 import type { Connection } from '@/lib/chat/connection';
-import { Observable } from '@/lib/chat/observable';
+import type { Observable } from '@/lib/chat/observable';
 import {
-  parsePendingMessages,
+  pendingMessageSchema,
   type Attachment,
   type PendingMessage,
 } from '@/lib/chat/pending-message';
-import type { KeyValueStore } from '@/lib/services/security';
+import { StoredList, type StorageOptions } from '@/lib/chat/stored-list';
 
 export const OUTBOX_STORAGE_KEY = 'chat-outbox';
 
-export interface OutboxOptions {
+export interface OutboxOptions extends StorageOptions {
   connection: Connection;
-  storage: KeyValueStore;
   uploadImage: (message: PendingMessage, attachment: Attachment) => Promise<ChatMessage>;
   deleteFile: (uri: string) => void;
   onUploaded: (message: ChatMessage) => void;
-  /** The device could not read or store the unsent messages. Those in memory are still sent. */
-  onStorageError: () => void;
 }
 
 /**
@@ -28,26 +25,22 @@ export interface OutboxOptions {
  * They are sent one at a time, so the server numbers them in the order they were written.
  */
 export class Outbox {
-  readonly messages = new Observable<PendingMessage[]>([]);
+  readonly messages: Observable<PendingMessage[]>;
 
-  private restoration?: Promise<void>;
+  private readonly list: StoredList<PendingMessage>;
   private isRestored = false;
-  private isDiscarded = false;
   private inFlight: PendingMessage | null = null;
 
-  constructor(private readonly options: OutboxOptions) {}
+  constructor(private readonly options: OutboxOptions) {
+    this.list = new StoredList(OUTBOX_STORAGE_KEY, pendingMessageSchema, options);
+    this.messages = this.list.items;
+  }
 
-  /** Loads the messages that an earlier run left unsent. Repeated calls load them once. */
-  restore(): Promise<void> {
-    this.restoration ??= this.options.storage
-      .getItem(OUTBOX_STORAGE_KEY)
-      .then((json) => this.messages.set([...parsePendingMessages(json), ...this.messages.get()]))
-      .catch(this.options.onStorageError)
-      .finally(() => {
-        this.isRestored = true;
-        this.sendNext();
-      });
-    return this.restoration;
+  /** Loads the messages that an earlier run left unsent. Nothing is sent before them. */
+  async restore(): Promise<void> {
+    await this.list.restore();
+    this.isRestored = true;
+    this.sendNext();
   }
 
   enqueue(orderId: string, body: string, attachment: Attachment | null): void {
@@ -83,10 +76,10 @@ export class Outbox {
     this.sendNext();
   }
 
-  /** Deletes the unsent photos after sign-out, and stops writing to the cleared storage. */
+  /** Deletes the unsent messages and their photos after sign-out. */
   discard(): void {
-    this.isDiscarded = true;
     this.messages.get().forEach(({ id }) => this.remove(id));
+    this.list.discard();
   }
 
   private setFailure(id: string, failure: PendingMessage['failure']): void {
@@ -95,15 +88,8 @@ export class Outbox {
   }
 
   private update(messages: PendingMessage[]): void {
-    this.messages.set(messages);
-    this.persist().catch(this.options.onStorageError);
+    this.list.setItems(messages);
     this.sendNext();
-  }
-
-  private async persist(): Promise<void> {
-    await this.restore();
-    if (this.isDiscarded) return;
-    await this.options.storage.setItem(OUTBOX_STORAGE_KEY, JSON.stringify(this.messages.get()));
   }
 
   private sendNext(): void {

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-const attachmentSchema = z.object({
+export const attachmentSchema = z.object({
   file: z.object({ uri: z.string(), name: z.string(), mimeType: z.string() }),
   width: z.number(),
   height: z.number(),
 });
 
 // Later releases read this format from the device, so a new field needs a default.
-const pendingMessageSchema = z.object({
+export const pendingMessageSchema = z.object({
   id: z.string(),
   orderId: z.string(),
   body: z.string(),
@@ -19,13 +19,3 @@ const pendingMessageSchema = z.object({
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type PendingMessage = z.infer<typeof pendingMessageSchema>;
-
-/** Returns the valid messages in the stored `json`, which may be absent or corrupt. */
-export function parsePendingMessages(json: string | null): PendingMessage[] {
-  try {
-    const entries = z.array(z.unknown()).parse(JSON.parse(json ?? '[]'));
-    return entries.flatMap((entry) => pendingMessageSchema.safeParse(entry).data ?? []);
-  } catch {
-    return [];
-  }
-}

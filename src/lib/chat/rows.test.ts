@@ -2,7 +2,7 @@ import type { ChatMessage } from '@/api/generated';
 import type { ConversationState } from '@/lib/chat/conversation';
 import { buildRows } from '@/lib/chat/rows';
 
-import { buildMessage, createFakeHistory, ORDER_ID } from '../../../test/chat';
+import { buildMessage, createFakeHistory, ORDER_ID } from '@test/chat';
 
 function buildState(messages: ChatMessage[], agentReadNumber = 0): ConversationState {
   return {

@@ -16,3 +16,10 @@ export function openOrderScreen(pathname: OrderPathname, orderId: string): void 
 export function returnToAgentOrder(orderId: string): void {
   router.dismissTo({ pathname: '/agent/[id]', params: { id: orderId } });
 }
+
+export function returnToFormation(): void {
+  router.dismissTo('/formation');
+}
+
+/** The next step from an application or chat that the user cannot open. */
+export const FORMATION_ACTION = { label: 'Go to Formation', onPress: returnToFormation };
