@@ -25,6 +25,7 @@ test('an uploaded certificate reaches the founder and opens', async ({ page, ope
 
   await getButton(agent, 'Upload certificate').click();
   await submitCertificate(agent, companyNumber, certificate);
+  await getButton(agent, 'Send certificate').click();
 
   await expectHeading(agent, 'Certificate sent');
   await expectHeading(page, 'Hartwell Pottery Ltd is incorporated');

@@ -70,7 +70,7 @@ test('agent outcome', async ({ page }) => {
   await captureScreen(page, 'agent-filed');
 
   await getButton(page, 'Upload certificate').click();
-  await submitCertificate(page, 'pending', await createPdf(page, 'Certificate'));
+  await submitCertificate(page, '1690441', await createPdf(page, 'Certificate'));
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'agent-certificate');
 });

@@ -53,6 +53,18 @@ it('uploads the number and date, and returns to the order', async () => {
   expect(view.getPathname()).toBe(`/agent/${ORDER_ID}`);
 });
 
+it('refuses a number with a missing digit, which would name another company', async () => {
+  await renderForm();
+  await fillFields();
+  await pressButton(/Choose a PDF/);
+  fireEvent.changeText(screen.getByLabelText('Company number'), '1690441');
+
+  await pressButton('Complete application');
+
+  expect(screen.getByText('Enter all 8 characters, as on the certificate.')).toBeOnTheScreen();
+  expect(screen.queryByText('Send the certificate?')).toBeNull();
+});
+
 it('shows a refused number and keeps the file', async () => {
   const message = 'Another application already has this company number.';
   await renderForm(new ErrorReply(400, 'invalid', message, { company_number: message }));

@@ -21,14 +21,20 @@ import { returnToAgentOrder } from '@/lib/orders/links';
 
 export const CERTIFICATE_FORM_TITLE = 'Upload certificate';
 
+/** The server pads a short number with zeros, so a dropped digit would name another company. */
+const COMPANY_NUMBER_LENGTH = 8;
+const INCOMPLETE_NUMBER_MESSAGE = 'Enter all 8 characters, as on the certificate.';
+
 export function CertificateForm({ order }: { order: AgentOrder }): ReactElement {
   const { documents } = useDeviceServices();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const upload = useUploadCertificate(order.id);
   const [file, setFile] = useTemporaryFile();
-  const [companyNumber, setCompanyNumber] = useState('');
+  const [numberText, setNumberText] = useState('');
+  const [isNumberIncomplete, setIsNumberIncomplete] = useState(false);
   const [incorporatedOn, setIncorporatedOn] = useState<string>();
+  const companyNumber = numberText.replace(/\s/g, '').toUpperCase();
   const fieldErrors = upload.error?.fieldErrors ?? {};
   const formError = Object.keys(fieldErrors).length === 0 && upload.error;
 
@@ -41,12 +47,19 @@ export function CertificateForm({ order }: { order: AgentOrder }): ReactElement 
     }
   }
 
+  function changeNumber(text: string): void {
+    setNumberText(text);
+    setIsNumberIncomplete(false);
+    if (fieldErrors.company_number) upload.reset();
+  }
+
   async function confirmUpload(): Promise<void> {
     if (!file) return;
+    if (companyNumber.length < COMPANY_NUMBER_LENGTH) return setIsNumberIncomplete(true);
     const isConfirmed = await requestConfirmation({
       icon: 'ribbon',
       title: 'Send the certificate?',
-      message: `${order.proposed_name} will be recorded as company number ${companyNumber.trim()}. This can’t be undone.`,
+      message: `${order.proposed_name} will be recorded as company number ${companyNumber}. This can’t be undone.`,
       confirmLabel: 'Send certificate',
       cancelLabel: 'Check again',
     });
@@ -62,7 +75,7 @@ export function CertificateForm({ order }: { order: AgentOrder }): ReactElement 
       {formError && <Banner tone="error" message={formError.message} />}
       <ActionButton
         label="Complete application"
-        disabled={!file || companyNumber.trim() === '' || !incorporatedOn}
+        disabled={!file || companyNumber === '' || !incorporatedOn}
         isLoading={upload.isPending}
         onPress={confirmUpload}
       />
@@ -96,9 +109,9 @@ export function CertificateForm({ order }: { order: AgentOrder }): ReactElement 
       <FormField
         label="Company number"
         hint="8 characters, such as 16904412 or SC812044"
-        value={companyNumber}
-        onChangeText={setCompanyNumber}
-        error={fieldErrors.company_number}
+        value={numberText}
+        onChangeText={changeNumber}
+        error={isNumberIncomplete ? INCOMPLETE_NUMBER_MESSAGE : fieldErrors.company_number}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
