@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Logo } from '@/components/ui/logo';
 import { ScreenLayout } from '@/components/ui/screen-layout';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface LockLayoutProps extends PropsWithChildren {
   title?: string;
