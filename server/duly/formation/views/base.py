@@ -23,7 +23,6 @@ class OwnOrderView(APIView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        self.headers["Cache-Control"] = "no-store"
         self.order = get_own_order(user=get_user(request), order_id=kwargs["order_id"])
 
     def render_order(self) -> Response:
@@ -37,7 +36,6 @@ class AgentOrderView(APIView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        self.headers["Cache-Control"] = "no-store"
         self.agent = get_user(request)
         self.order = get_agent_order(agent=self.agent, order_id=kwargs["order_id"])
 
