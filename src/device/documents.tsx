@@ -8,6 +8,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
 
 import { createOfflineError, parseApiError } from '@/api/errors';
+import { deleteCacheDirectory, deleteFile } from '@/device/files';
 import { PAGE_MARGINS, PAGE_SIZE } from '@/lib/report/page-size';
 import type { DocumentService, DownloadOptions, PdfViewerProps } from '@/lib/services/documents';
 import type { LocalFile } from '@/lib/services/media';
@@ -32,16 +33,6 @@ function PdfViewer({ uri, backgroundColor, onPageChange, onError }: PdfViewerPro
       style={{ flex: 1, backgroundColor }}
     />
   );
-}
-
-function deleteFile(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
-}
-
-function deleteCacheDirectory(name: string): void {
-  const directory = new Directory(Paths.cache, name);
-  if (directory.exists) directory.delete();
 }
 
 function deleteCachedPdfs(): void {
