@@ -2790,6 +2790,7 @@ components:
       - accounts_deadline
       - ceased_on
       - confirmation_statement_deadline
+      - has_insolvency_history
       - has_partial_data
       - incorporated_on
       - is_stale

@@ -49,6 +49,7 @@ export function buildProfile(overrides: Partial<CompanyProfile> = {}): CompanyPr
     },
     sic_codes: [{ code: '43320', title: 'Joinery installation' }],
     previous_names: [],
+    has_insolvency_history: false,
     accounts_deadline: null,
     confirmation_statement_deadline: null,
     last_accounts: null,

@@ -16,6 +16,20 @@ test('a company with charges and no insolvency lists charges and "None on record
   await expect(page.getByText('None on record')).toBeVisible();
 });
 
+test('the check of a sanctioned owner scrolls to the owners', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 520 });
+  await page.goto('/company/OE021765');
+
+  await page
+    .getByTestId('risk-indicator')
+    .filter({ hasText: /sanction/i })
+    .click();
+
+  await expect
+    .poll(async () => (await page.getByText('Who controls it').boundingBox())!.y)
+    .toBeLessThan(260);
+});
+
 test('reopening a profile sends no request', async ({ page }) => {
   await page.goto('/');
   await searchFor(page, 'cairn');

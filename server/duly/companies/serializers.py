@@ -87,7 +87,7 @@ class CompanyProfileSerializer(RetrievedSerializer):
     accounts_deadline = DeadlineSerializer(allow_null=True)
     confirmation_statement_deadline = DeadlineSerializer(allow_null=True)
     last_accounts = LastAccountsSerializer(allow_null=True)
-    has_insolvency_history = BooleanField(required=False)
+    has_insolvency_history = BooleanField()
     has_partial_data = BooleanField(help_text="Another registrar keeps this body's records.")
 
 

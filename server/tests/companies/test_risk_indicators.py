@@ -81,6 +81,16 @@ def test_overdue_statement_is_dated(get_indicators, register):
     assert indicator["date"] == "2026-11-30"
 
 
+def test_long_delay_is_given_in_years(get_indicators, register):
+    statement = {"next_due": "2009-08-31", "overdue": True}
+    register.update_profile(CLEAN, confirmation_statement=statement)
+
+    with time_machine.travel(datetime.date(2027, 1, 10)):
+        indicator = get_indicators(CLEAN)["confirmation_overdue"]
+
+    assert indicator["detail"] == "Due 31 Aug 2009, over 17 years ago"
+
+
 def test_clean_company_says_nothing_was_found_and_what_is_not_covered(get_json):
     body = get_json(f"/companies/{CLEAN}/risk-indicators")
 

@@ -1,12 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CompanyProfile, ControlPage, Deadline, RiskReport } from '@/api/generated';
+import type {
+  CompanyProfile,
+  ControlPage,
+  Deadline,
+  RiskIndicator,
+  RiskReport,
+} from '@/api/generated';
 import type { PagedList } from '@/api/paged-resource';
 import type { LoadedResource } from '@/api/single-resource';
 import { ControllingPersons } from '@/components/company/controlling-persons';
 import { DetailLine } from '@/components/company/detail-line';
-import { RiskChecks } from '@/components/company/risk-checks';
+import { OWNERS_CHECK_KEY, RiskChecks } from '@/components/company/risk-checks';
 import type { SectionSelection } from '@/components/company/section-tabs';
 import { SourceNote } from '@/components/company/source-note';
 import { GroupedList } from '@/components/ui/grouped-list';
@@ -66,6 +72,7 @@ interface OverviewProps {
   riskReport: LoadedResource<RiskReport>;
   controllingPersons: PagedList<ControlPage>;
   onSelect: (selection: SectionSelection) => void;
+  onScrollTo: (y: number) => void;
 }
 
 export function Overview({
@@ -73,11 +80,21 @@ export function Overview({
   riskReport,
   controllingPersons,
   onSelect,
+  onScrollTo,
 }: OverviewProps): ReactElement {
+  const [ownersY, setOwnersY] = useState(0);
+
+  function openEvidence({ key, section, filing_category: category }: RiskIndicator): void {
+    if (key === OWNERS_CHECK_KEY) onScrollTo(ownersY);
+    else onSelect({ section, category: category ?? undefined });
+  }
+
   return (
     <View style={styles.container}>
-      <RiskChecks report={riskReport} onOpenEvidence={onSelect} />
-      <ControllingPersons list={controllingPersons} emptyReason={getEmptyReason(profile)} />
+      <RiskChecks report={riskReport} onOpenEvidence={openEvidence} />
+      <View onLayout={(event) => setOwnersY(event.nativeEvent.layout.y)}>
+        <ControllingPersons list={controllingPersons} emptyReason={getEmptyReason(profile)} />
+      </View>
       <Deadlines profile={profile} onSelect={onSelect} />
       {profile.previous_names.length > 0 && (
         <Section title="Previous names">

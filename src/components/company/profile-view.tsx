@@ -52,7 +52,7 @@ export function ProfileView({
     onSelect(nextSelection);
   }
 
-  const content = useSectionContent(profile, selection, selectSection);
+  const content = useSectionContent(profile, selection, selectSection, pinning.scrollWithinSection);
   const tabs = <SectionTabs selection={selection} onSelect={selectSection} />;
 
   async function refresh(): Promise<void> {

@@ -4,7 +4,6 @@ import type { RiskIndicator, RiskReport } from '@/api/generated';
 import type { LoadedResource } from '@/api/single-resource';
 import { Footnote } from '@/components/company/footnote';
 import { PendingBlock } from '@/components/company/pending-block';
-import type { SectionSelection } from '@/components/company/section-tabs';
 import { GroupedList } from '@/components/ui/grouped-list';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -20,9 +19,16 @@ const SEVERITY_ICONS: Record<RiskIndicator['severity'], IconName> = {
   clear: 'checkmark-circle',
 };
 
+/** The one check whose evidence is further down the Overview. */
+export const OWNERS_CHECK_KEY = 'sanctioned_owner';
+
+function hasEvidence({ key, section }: RiskIndicator): boolean {
+  return section !== 'overview' || key === OWNERS_CHECK_KEY;
+}
+
 interface RiskChecksProps {
   report: LoadedResource<RiskReport>;
-  onOpenEvidence: (selection: SectionSelection) => void;
+  onOpenEvidence: (indicator: RiskIndicator) => void;
 }
 
 export function RiskChecks({
@@ -42,18 +48,19 @@ export function RiskChecks({
         {data.summary !== null && (
           <ListItem title={data.summary} leading={<IconTile icon="search" tone="success" />} />
         )}
-        {data.items.map(({ key, title, detail, severity, section, filing_category: category }) => (
+        {data.items.map((indicator) => (
           <ListItem
-            key={key}
+            key={indicator.key}
             testID="risk-indicator"
-            title={title}
-            detail={detail}
-            leading={<IconTile icon={SEVERITY_ICONS[severity]} tone={SEVERITY_TONES[severity]} />}
-            onPress={
-              section === 'overview'
-                ? undefined
-                : () => onOpenEvidence({ section, category: category ?? undefined })
+            title={indicator.title}
+            detail={indicator.detail}
+            leading={
+              <IconTile
+                icon={SEVERITY_ICONS[indicator.severity]}
+                tone={SEVERITY_TONES[indicator.severity]}
+              />
             }
+            onPress={hasEvidence(indicator) ? () => onOpenEvidence(indicator) : undefined}
           />
         ))}
       </GroupedList>

@@ -11,6 +11,8 @@ interface PinnedTabs {
   handleHeaderLayout: (event: LayoutChangeEvent) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   scrollToSectionStart: () => void;
+  /** Brings the content at `y`, measured from the section's top, to just under the tabs. */
+  scrollWithinSection: (y: number) => void;
 }
 
 /** Tracks tabs that follow a list's header. `paddingTop` is the space above the header. */
@@ -37,5 +39,7 @@ export function usePinnedTabs<Row>(
     handleHeaderLayout: (event) => setTabsOffset(paddingTop + event.nativeEvent.layout.height),
     handleScroll: (event) => setIsPinned(event.nativeEvent.contentOffset.y >= tabsOffset),
     scrollToSectionStart,
+    scrollWithinSection: (y) =>
+      listRef.current?.scrollToOffset({ offset: tabsOffset + y, animated: true }),
   };
 }

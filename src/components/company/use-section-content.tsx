@@ -44,6 +44,7 @@ export function useSectionContent(
   profile: CompanyProfile,
   { section, category }: SectionSelection,
   onSelect: (selection: SectionSelection) => void,
+  onScrollTo: (y: number) => void,
 ): SectionContent {
   const { number } = profile;
   const isOverview = section === 'overview';
@@ -75,6 +76,7 @@ export function useSectionContent(
           riskReport={riskReport}
           controllingPersons={controllingPersons}
           onSelect={onSelect}
+          onScrollTo={onScrollTo}
         />
       ),
       responses: [

@@ -43,7 +43,14 @@ export function Banner({ message, tone = 'accent', icon, action }: BannerProps):
         >
           {message}
         </AppText>
-        {action && <TextButton label={action.label} color={tone} onPress={action.onPress} />}
+        {action && (
+          <TextButton
+            label={action.label}
+            color={tone}
+            onPress={action.onPress}
+            style={isCompact && styles.stackedAction}
+          />
+        )}
       </View>
     </View>
   );
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stacked: { alignItems: 'flex-start' },
+  stackedAction: { alignItems: 'flex-start', marginTop: -SPACING.md },
   message: { paddingVertical: SPACING.md },
   inlineMessage: { flex: 1 },
 });

@@ -73,18 +73,24 @@ def is_facing_strike_off(profile: CompanyProfile) -> bool:
     )
 
 
+def describe_delay(due_on: datetime.date, today: datetime.date) -> str:
+    if due_on >= today:
+        return ""
+    if year_count := relativedelta(today, due_on).years:
+        return f", over {format_count(year_count, 'year')} ago"
+    return f", {format_count((today - due_on).days, 'day')} ago"
+
+
 def check_deadline(
     rule: DeadlineRule, deadline: Deadline | None, today: datetime.date
 ) -> Iterator[RiskIndicator]:
     if deadline is None or not (deadline.is_overdue or deadline.due_on < today):
         return
-    overdue_days = (today - deadline.due_on).days
-    delay = f", {format_count(overdue_days, 'day')} ago" if overdue_days > 0 else ""
     yield RiskIndicator(
         key=rule.key,
         severity=rule.severity if deadline.is_overdue else "warning",
         title=rule.title if deadline.is_overdue else rule.unconfirmed_title,
-        detail=f"Due {format_date(deadline.due_on)}{delay}",
+        detail=f"Due {format_date(deadline.due_on)}{describe_delay(deadline.due_on, today)}",
         section="filings",
         date=deadline.due_on,
         filing_category=rule.filing_category,
