@@ -60,9 +60,6 @@ class FakePushSender:
         entries = cast(list[bytes], get_redis().lrange(PUSHES_KEY, 0, -1))
         return [parse_push(entry) for entry in entries]
 
-    def clear_pushes(self) -> None:
-        get_redis().delete(PUSHES_KEY)
-
     def is_failing(self) -> bool:
         return get_redis().get(FAILING_KEY) == b"1"
 

@@ -1,13 +1,13 @@
 import { isAxiosError } from 'axios';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ErrorBody } from '@/api/generated';
 
-const errorBodySchema = z.object({
-  code: z.string(),
-  message: z.string(),
-  field_errors: z.record(z.string(), z.string()),
-}) satisfies z.ZodType<ErrorBody>;
+const errorBodySchema = v.object({
+  code: v.string(),
+  message: v.string(),
+  field_errors: v.record(v.string(), v.string()),
+}) satisfies v.GenericSchema<ErrorBody>;
 
 const OFFLINE_ERROR: ErrorBody = {
   code: 'offline',
@@ -45,7 +45,7 @@ export function createOfflineError(): ApiError {
 
 /** Builds the error for a reply. A body of another shape, such as a proxy's page, is not shown. */
 export function parseApiError(body: unknown, status: number): ApiError {
-  return new ApiError(errorBodySchema.safeParse(body).data ?? UNEXPECTED_ERROR, status);
+  return new ApiError(v.is(errorBodySchema, body) ? body : UNEXPECTED_ERROR, status);
 }
 
 export function toApiError(error: unknown): ApiError {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useUpdatePreferences } from '@/api/account';
 import type { Account } from '@/api/generated';
@@ -16,12 +16,12 @@ export type Theme = Account['theme'];
 
 const THEME_KEY = 'theme';
 
-const themeChoiceSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']),
+const themeChoiceSchema = v.object({
+  theme: v.picklist(['system', 'light', 'dark']),
   /** False for a choice made on this device that the account does not have yet. */
-  isSynced: z.boolean(),
+  isSynced: v.boolean(),
 });
-type ThemeChoice = z.infer<typeof themeChoiceSchema>;
+type ThemeChoice = v.InferOutput<typeof themeChoiceSchema>;
 
 const DEFAULT_CHOICE: ThemeChoice = { theme: 'system', isSynced: true };
 

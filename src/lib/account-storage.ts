@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { KeyValueStore } from '@/lib/services/security';
 
@@ -20,7 +20,7 @@ export function createAccountStorage(store: KeyValueStore): AccountStorage {
   }
 
   async function readKeys(): Promise<string[]> {
-    return z.array(z.string()).parse(JSON.parse((await store.getItem(INDEX_KEY)) ?? '[]'));
+    return v.parse(v.array(v.string()), JSON.parse((await store.getItem(INDEX_KEY)) ?? '[]'));
   }
 
   return {

@@ -1,17 +1,17 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const pushPayloadSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('alert'),
-    alert_id: z.string(),
-    company_number: z.string(),
-    section: z.string(),
+const pushPayloadSchema = v.variant('type', [
+  v.object({
+    type: v.literal('alert'),
+    alert_id: v.string(),
+    company_number: v.string(),
+    section: v.string(),
   }),
-  z.object({ type: z.literal('order'), order_id: z.string() }),
-  z.object({ type: z.literal('chat'), order_id: z.string() }),
+  v.object({ type: v.literal('order'), order_id: v.string() }),
+  v.object({ type: v.literal('chat'), order_id: v.string() }),
 ]);
 
-export type PushPayload = z.infer<typeof pushPayloadSchema>;
+export type PushPayload = v.InferOutput<typeof pushPayloadSchema>;
 
 /** The shape of the server's sender. The app only receives pushes. */
 export interface PushSender {
@@ -25,5 +25,6 @@ export interface PushSender {
 
 /** Returns null for data that this release does not know, such as a type added later. */
 export function parsePushPayload(data: unknown): PushPayload | null {
-  return pushPayloadSchema.safeParse(data).data ?? null;
+  const result = v.safeParse(pushPayloadSchema, data);
+  return result.success ? result.output : null;
 }

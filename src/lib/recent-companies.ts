@@ -1,25 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 const STORAGE_KEY = 'recent-companies';
 export const RECENT_COMPANY_LIMIT = 8;
 
-const recentCompanySchema = z.object({
-  number: z.string(),
-  name: z.string(),
-  town: z.string().nullable(),
-  status: z.object({
-    key: z.string(),
-    label: z.string(),
-    tone: z.enum(['success', 'warning', 'error', 'neutral']),
+const recentCompanySchema = v.object({
+  number: v.string(),
+  name: v.string(),
+  town: v.nullable(v.string()),
+  status: v.object({
+    key: v.string(),
+    label: v.string(),
+    tone: v.picklist(['success', 'warning', 'error', 'neutral']),
   }),
 });
 
-export type RecentCompany = z.infer<typeof recentCompanySchema>;
+export type RecentCompany = v.InferOutput<typeof recentCompanySchema>;
 
 export async function readRecentCompanies(): Promise<RecentCompany[]> {
   const text = await AsyncStorage.getItem(STORAGE_KEY);
-  return z.array(recentCompanySchema).parse(JSON.parse(text ?? '[]'));
+  return v.parse(v.array(recentCompanySchema), JSON.parse(text ?? '[]'));
 }
 
 export function writeRecentCompanies(companies: RecentCompany[]): Promise<void> {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Session } from '@/api/generated';
 import type { KeyValueStore } from '@/lib/services/security';
@@ -11,18 +11,18 @@ const UNREVOKED_TOKEN_KEY = 'unrevoked-token';
 const HAS_SIGNED_IN_KEY = 'has-signed-in';
 
 // Give a new field a default, or the update that adds it signs every user out.
-const sessionSchema = z.object({
-  token: z.string(),
-  user: z.object({
-    id: z.string(),
-    email: z.string(),
-    role: z.enum(['user', 'agent']),
-    theme: z.enum(['system', 'light', 'dark']),
-    biometric_lock: z.boolean(),
-    alert_prefs: z.object({ status: z.boolean(), filings: z.boolean(), officers: z.boolean() }),
-    created_at: z.string(),
+const sessionSchema = v.object({
+  token: v.string(),
+  user: v.object({
+    id: v.string(),
+    email: v.string(),
+    role: v.picklist(['user', 'agent']),
+    theme: v.picklist(['system', 'light', 'dark']),
+    biometric_lock: v.boolean(),
+    alert_prefs: v.object({ status: v.boolean(), filings: v.boolean(), officers: v.boolean() }),
+    created_at: v.string(),
   }),
-}) satisfies z.ZodType<Session>;
+}) satisfies v.GenericSchema<Session>;
 
 export interface SessionStore {
   /** Signs out a session that an earlier installation left behind, and returns null for it. */
@@ -42,7 +42,7 @@ export function createSessionStore(store: KeyValueStore): SessionStore {
 
   async function readSession(): Promise<Session | null> {
     const session = await readStoredValue(store, SESSION_KEY, sessionSchema);
-    const hasSignedIn = await readStoredValue(AsyncStorage, HAS_SIGNED_IN_KEY, z.boolean());
+    const hasSignedIn = await readStoredValue(AsyncStorage, HAS_SIGNED_IN_KEY, v.boolean());
     if (!session || hasSignedIn) return session;
     await saveUnrevokedToken(session.token);
     await removeSession();
@@ -58,7 +58,7 @@ export function createSessionStore(store: KeyValueStore): SessionStore {
     readSession,
     saveSession,
     removeSession,
-    readUnrevokedToken: () => readStoredValue(store, UNREVOKED_TOKEN_KEY, z.string()),
+    readUnrevokedToken: () => readStoredValue(store, UNREVOKED_TOKEN_KEY, v.string()),
     saveUnrevokedToken,
     removeUnrevokedToken: () => store.removeItem(UNREVOKED_TOKEN_KEY),
   };

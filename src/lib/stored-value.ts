@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import type { KeyValueStore } from '@/lib/services/security';
 
@@ -6,10 +6,10 @@ import type { KeyValueStore } from '@/lib/services/security';
 export async function readStoredValue<Value>(
   store: Pick<KeyValueStore, 'getItem'>,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<Value>,
 ): Promise<Value | null> {
   try {
-    return schema.parse(JSON.parse((await store.getItem(key)) ?? 'null'));
+    return v.parse(schema, JSON.parse((await store.getItem(key)) ?? 'null'));
   } catch {
     return null;
   }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { toApiError, type ApiError } from '@/api/errors';
 import { mergeAnswers, type Answers } from '@/lib/formation/answers';
@@ -20,12 +20,12 @@ export interface PendingAnswers extends FormLocation {
   error?: ApiError;
 }
 
-const storedEntriesSchema = z.array(
-  z.object({
-    step: z.enum(STEPS),
-    personId: z.string().optional(),
+const storedEntriesSchema = v.array(
+  v.object({
+    step: v.picklist(STEPS),
+    personId: v.optional(v.string()),
     // The server validates the fields, and ignores any that it no longer knows.
-    answers: z.looseObject({ people: z.array(z.looseObject({ id: z.string() })).optional() }),
+    answers: v.looseObject({ people: v.optional(v.array(v.looseObject({ id: v.string() }))) }),
   }),
 );
 
