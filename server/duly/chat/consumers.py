@@ -8,6 +8,7 @@ from contextlib import suppress
 from enum import IntEnum
 from typing import Any, TypeVar
 
+from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
@@ -83,6 +84,13 @@ class LiveConsumer(AsyncWebsocketConsumer):
             await self.close(code.value)
         finally:
             await self.leave_groups()
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        """Skip the base class's connection clean-up, which queues every event on one thread.
+
+        `run_in_thread` cleans up the only connections that this consumer opens.
+        """
+        await getattr(self, get_handler_name(message))(message)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         frame = parse_frame(text_data)

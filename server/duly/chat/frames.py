@@ -10,14 +10,13 @@ from rest_framework.exceptions import ValidationError
 from duly.accounts.models import User
 from duly.chat import selectors, services
 from duly.chat.serializers import (
-    ChatMessageSerializer,
-    ConversationStatusSerializer,
     MessageBodyField,
     MessageNumberField,
+    serialize_message,
+    serialize_status,
 )
 from duly.chat.sessions import SocketSession, check_session, create_session
 from duly.core.errors import ConflictError, NotFoundError, convert_validation_error
-from duly.core.requests import validate_input
 
 Frame = dict[str, Any]
 
@@ -45,41 +44,46 @@ class ReadFrameSerializer(serializers.Serializer[Any]):
     number = MessageNumberField()
 
 
+# Each serializer is constructed once, not for each frame: `run_validation` keeps no state.
+validate_authenticate_frame = AuthenticateFrameSerializer().run_validation
+validate_heartbeat_frame = HeartbeatFrameSerializer().run_validation
+validate_message_id = MessageIdSerializer().run_validation
+validate_send_frame = SendFrameSerializer().run_validation
+validate_read_frame = ReadFrameSerializer().run_validation
+
+
 def handle_first_frame(frame: Frame) -> SocketSession:
-    return create_session(validate_input(AuthenticateFrameSerializer, frame)["token"])
+    return create_session(validate_authenticate_frame(frame)["token"])
 
 
 def handle_heartbeat(user: User, frame: Frame) -> Frame:
     """Reply with the status of the chat that the client has open, which exposes missed events."""
-    order_id = validate_input(HeartbeatFrameSerializer, frame)["order_id"]
+    order_id = validate_heartbeat_frame(frame)["order_id"]
     status = None
     if order_id is not None:
         with suppress(NotFoundError):
             conversation = selectors.get_conversation(user=user, order_id=order_id)
             status = selectors.get_conversation_status(conversation)
-    return {
-        "type": "heartbeat",
-        "conversation": ConversationStatusSerializer(status).data if status else None,
-    }
+    return {"type": "heartbeat", "conversation": serialize_status(status) if status else None}
 
 
 def handle_send(user: User, frame: Frame) -> Frame:
     """Reply directly, so that the acknowledgement does not depend on Redis."""
-    message_id = validate_input(MessageIdSerializer, frame)["id"]
+    message_id = validate_message_id(frame)["id"]
     rejection = {"type": "message.rejected", "id": str(message_id)}
     try:
-        fields = validate_input(SendFrameSerializer, frame)
+        fields = validate_send_frame(frame)
         message = services.send_message(sender=user, message_id=message_id, **fields)
     except ValidationError as error:
         return rejection | {"error": convert_validation_error(error).serialize()}
     except (NotFoundError, ConflictError) as error:
         return rejection | {"error": error.serialize()}
-    return {"type": "message.accepted", "message": ChatMessageSerializer(message).data}
+    return {"type": "message.accepted", "message": serialize_message(message)}
 
 
 def handle_read(user: User, frame: Frame) -> None:
     with suppress(NotFoundError):
-        services.mark_messages_read(reader=user, **validate_input(ReadFrameSerializer, frame))
+        services.mark_messages_read(reader=user, **validate_read_frame(frame))
 
 
 FRAME_HANDLERS: dict[str, Callable[[User, Frame], Frame | None]] = {

@@ -47,26 +47,30 @@ def get_conversation(*, user: User, order_id: UUID, lock: bool = False) -> Conve
     """Return the chat of a paid order for its owner or an agent. `lock` locks the order's row."""
     orders = FormationOrder.objects.filter(id=order_id, paid_at__isnull=False)
     if not user.is_agent:
-        orders = orders.filter(user=user)
+        orders = orders.filter(user_id=user.id)
     if lock:
         orders = orders.select_for_update(no_key=True)
-    order = orders.only("user_id", "proposed_name").first()
-    if order is None:
-        raise ConversationNotFoundError(f"user {user.id} has no chat for order {order_id}")
-    return Conversation(order, user)
+    try:
+        return Conversation(orders.only("user_id", "proposed_name").get(), user)
+    except FormationOrder.DoesNotExist as error:
+        raise ConversationNotFoundError(
+            f"user {user.id} has no chat for order {order_id}"
+        ) from error
 
 
 def select_unread_messages(reader_role: ChatRole) -> QuerySet[ChatMessage]:
     return ChatMessage.objects.filter(sender_role=reader_role.opposite, read_at=None)
 
 
-def get_last_number(order: FormationOrder) -> int:
-    return order.messages.order_by("-number").values_list("number", flat=True).first() or 0
+def get_last_number(order_id: UUID) -> int:
+    numbers = ChatMessage.objects.filter(order_id=order_id).values_list("number", flat=True)
+    return numbers.order_by("-number").first() or 0
 
 
-def get_read_numbers(order: FormationOrder, last_number: int) -> dict[ChatRole, int]:
+def get_read_numbers(order_id: UUID, last_number: int) -> dict[ChatRole, int]:
     """Return, for each side, the number up to which it has read the other side's messages."""
-    unread = order.messages.filter(
+    unread = ChatMessage.objects.filter(
+        order_id=order_id,
         # Naming both roles lets PostgreSQL seek in the index of unread messages.
         sender_role__in=ChatRole.values,
         read_at=None,
@@ -78,8 +82,8 @@ def get_read_numbers(order: FormationOrder, last_number: int) -> dict[ChatRole, 
 
 def get_conversation_status(conversation: Conversation) -> ConversationStatus:
     order = conversation.order
-    last_number = get_last_number(order)
-    read_numbers = get_read_numbers(order, last_number)
+    last_number = get_last_number(order.id)
+    read_numbers = get_read_numbers(order.id, last_number)
     return ConversationStatus(
         order_id=order.id,
         company_name=order.proposed_name,

@@ -62,6 +62,12 @@ class ConversationStatusSerializer(serializers.Serializer[Any]):
     )
 
 
+# Constructing a serializer copies its fields, which costs more than using it. These two run for
+# each socket frame, and `to_representation` keeps no state.
+serialize_message = ChatMessageSerializer().to_representation
+serialize_status = ConversationStatusSerializer().to_representation
+
+
 class MessagePageSerializer(serializers.Serializer[Any]):
     items = ChatMessageSerializer(many=True)
     conversation = ConversationStatusSerializer()

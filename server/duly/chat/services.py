@@ -13,7 +13,7 @@ from duly.chat.selectors import (
     get_last_number,
     select_unread_messages,
 )
-from duly.chat.serializers import ChatMessageSerializer
+from duly.chat.serializers import serialize_message
 from duly.core.errors import ConflictError
 from duly.core.events import AGENTS_GROUP, get_user_group, publish_event
 from duly.core.storage import delete_files
@@ -35,28 +35,36 @@ def send_message(
     *, sender: User, order_id: UUID, message_id: UUID, body: str, image: StoredImage | None = None
 ) -> ChatMessage:
     """Store and publish a message. Repeating `message_id` returns the stored message."""
-    # The lock makes messages commit in the order of their numbers.
+    # The lock makes messages commit in the order of their numbers, and serializes repeats.
     conversation = get_conversation(user=sender, order_id=order_id, lock=True)
     if conversation.is_closed:
         raise ConversationClosedError(f"order {order_id} has no owner")
-    message, is_created = ChatMessage.objects.get_or_create(
+    if stored := find_repeated_message(sender=sender, order_id=order_id, message_id=message_id):
+        return stored
+    message = ChatMessage.objects.create(
         id=message_id,
-        defaults={
-            "order": conversation.order,
-            "number": get_last_number(conversation.order) + 1,
-            "sender": sender,
-            "sender_role": conversation.role,
-            "body": body,
-            "image_path": image.path if image else "",
-            "image_width": image.width if image else None,
-            "image_height": image.height if image else None,
-        },
+        order_id=order_id,
+        number=get_last_number(order_id) + 1,
+        sender_id=sender.id,
+        sender_role=conversation.role,
+        body=body,
+        image_path=image.path if image else "",
+        image_width=image.width if image else None,
+        image_height=image.height if image else None,
     )
-    if (message.order_id, message.sender_id) != (order_id, sender.id):
+    event = {"type": "message.new", "message": serialize_message(message)}
+    publish_to_participants(conversation, event)
+    return message
+
+
+def find_repeated_message(*, sender: User, order_id: UUID, message_id: UUID) -> ChatMessage | None:
+    # Nearly every message is new, and `exists` costs a fraction of building the full SELECT.
+    messages = ChatMessage.objects.filter(id=message_id)
+    if not messages.exists():
+        return None
+    message = messages.filter(order_id=order_id, sender=sender).first()
+    if message is None:
         raise MessageIdInUseError(f"message {message_id} has another order or sender")
-    if is_created:
-        serialized = dict(ChatMessageSerializer(message).data)
-        publish_to_participants(conversation, {"type": "message.new", "message": serialized})
     return message
 
 
@@ -79,7 +87,7 @@ def send_image_message(
 def mark_messages_read(*, reader: User, order_id: UUID, number: int) -> None:
     """Mark the other side's messages up to `number` as read."""
     conversation = get_conversation(user=reader, order_id=order_id, lock=True)
-    read_number = min(number, get_last_number(conversation.order))
+    read_number = min(number, get_last_number(order_id))
     unread = select_unread_messages(conversation.role).filter(order_id=order_id)
     if unread.filter(number__lte=read_number).update(read_at=timezone.now(), is_push_pending=False):
         event = {

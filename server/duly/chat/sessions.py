@@ -28,9 +28,12 @@ def create_session(token: str) -> SocketSession:
 
 def check_session(session: SocketSession) -> None:
     """Raise unless the token is still valid and the role is unchanged."""
-    tokens = AuthToken.objects.filter(digest=session.token_digest)
-    role = tokens.exclude(expiry__lt=timezone.now()).values_list("user__role", flat=True).first()
-    if role is None:
-        raise AuthenticationFailed("token is revoked or expired")
+    tokens = AuthToken.objects.values_list("expiry", "user__role")
+    try:
+        expiry, role = tokens.get(digest=session.token_digest)
+    except AuthToken.DoesNotExist as error:
+        raise AuthenticationFailed("token is revoked") from error
+    if expiry is not None and expiry < timezone.now():
+        raise AuthenticationFailed("token is expired")
     if role != session.user.role:
         raise RoleChangedError(f"user {session.user.id} now has role {role}")

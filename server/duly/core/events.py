@@ -31,8 +31,10 @@ def revalidate_sockets(*, user_id: UUID) -> None:
 
 def send_on_commit(group: str, message: dict[str, Any]) -> None:
     def send() -> None:
+        channel_layer = get_channel_layer()
+        assert channel_layer is not None, "CHANNEL_LAYERS has no default layer"
         try:
-            async_to_sync(get_channel_layer().group_send)(group, message)
+            async_to_sync(channel_layer.group_send)(group, message)
         except (RedisError, OSError):
             logger.warning("event not published: Redis unreachable", extra={"group": group})
 
