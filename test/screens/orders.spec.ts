@@ -66,6 +66,8 @@ test('order incorporated', async ({ page }) => {
 
   await getButton(page, 'Certificate').click();
   await expect(page.getByTitle('PDF document')).toBeVisible();
+  // The browser's PDF viewer gives no signal when it has painted.
+  await page.waitForTimeout(3000);
   await captureScreen(page, 'order-certificate');
 });
 

@@ -6,6 +6,7 @@ import { EmptyView } from '@/components/ui/empty-view';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SignedOutView } from '@/components/ui/signed-out-view';
 import { useAuth } from '@/context/auth';
+import { FORMATION_ACTION } from '@/lib/orders/links';
 
 const GUARD_TEXT = {
   icon: 'lock-closed',
@@ -19,8 +20,12 @@ export default function AgentLayout(): ReactElement {
     return <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right' }} />;
   }
   return (
-    <ScrollScreen header={<TopBar />}>
-      {user ? <EmptyView {...GUARD_TEXT} tone="neutral" /> : <SignedOutView {...GUARD_TEXT} />}
+    <ScrollScreen header={<TopBar title="Agent queue" />}>
+      {user ? (
+        <EmptyView {...GUARD_TEXT} tone="neutral" action={FORMATION_ACTION} />
+      ) : (
+        <SignedOutView {...GUARD_TEXT} />
+      )}
     </ScrollScreen>
   );
 }

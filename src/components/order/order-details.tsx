@@ -8,6 +8,7 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListItem } from '@/components/ui/list-item';
+import { Section } from '@/components/ui/section';
 import { formatDate } from '@/lib/format';
 import { PACKAGE_NAMES } from '@/lib/formation/labels';
 import { describePurchase } from '@/lib/orders/labels';
@@ -23,22 +24,24 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      <GroupedList>
-        <ListItem
-          title="Company details"
-          detail="Office, shares and activities"
-          leading={<IconTile icon="business" />}
-          onPress={() => setOpenSheet('company')}
-        />
-        {order.paid_at && (
+      <Section title="Details">
+        <GroupedList>
           <ListItem
-            title="Payment"
-            detail={describePurchase(order)}
-            leading={<IconTile icon="receipt" />}
-            onPress={() => setOpenSheet('payment')}
+            title="Company details"
+            detail="Office, shares and activities"
+            leading={<IconTile icon="business" />}
+            onPress={() => setOpenSheet('company')}
           />
-        )}
-      </GroupedList>
+          {order.paid_at && (
+            <ListItem
+              title="Payment"
+              detail={describePurchase(order)}
+              leading={<IconTile icon="receipt" />}
+              onPress={() => setOpenSheet('payment')}
+            />
+          )}
+        </GroupedList>
+      </Section>
       <BottomSheet {...sheetProps} title="Company details" isVisible={openSheet === 'company'}>
         <CompanyDetails order={order} />
       </BottomSheet>

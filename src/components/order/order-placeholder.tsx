@@ -7,6 +7,7 @@ import { ErrorView } from '@/components/ui/error-view';
 import { LoadingPlaceholder } from '@/components/ui/loading-placeholder';
 import { ScrollScreen } from '@/components/ui/scroll-screen';
 import { SignedOutView } from '@/components/ui/signed-out-view';
+import { FORMATION_ACTION } from '@/lib/orders/links';
 
 interface OrderPlaceholderProps {
   title: string;
@@ -31,6 +32,7 @@ export function OrderPlaceholder({
         tone="neutral"
         title="Application not found"
         message="It may have been deleted, or it isn’t available to this account."
+        action={FORMATION_ACTION}
       />
     );
   }

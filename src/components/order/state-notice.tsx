@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Order } from '@/api/generated';
@@ -6,7 +5,7 @@ import { NoticeCard } from '@/components/order/notice-card';
 import { ActionButton } from '@/components/ui/action-button';
 import { Banner } from '@/components/ui/banner';
 import { isUnderReview } from '@/lib/orders/labels';
-import { openOrderScreen } from '@/lib/orders/links';
+import { openOrderScreen, returnToFormation } from '@/lib/orders/links';
 import { getLatestReason } from '@/lib/orders/timeline';
 
 function renderIdentityFailures({ people }: Order): ReactElement[] {
@@ -49,7 +48,7 @@ export function StateNotice({ order }: { order: Order }): ReactNode {
         <ActionButton
           label="Start a new application"
           variant="secondary"
-          onPress={() => router.dismissTo('/formation')}
+          onPress={returnToFormation}
         />
       </NoticeCard>
     );
