@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Observable } from '@/lib/chat/observable';
 import { attachmentSchema, type Attachment } from '@/lib/chat/pending-message';
@@ -7,13 +7,13 @@ import { StoredList, type StorageOptions } from '@/lib/chat/stored-list';
 export const DRAFTS_STORAGE_KEY = 'chat-drafts';
 
 // Later releases read this format from the device, so a new field needs a default.
-const draftSchema = z.object({
-  orderId: z.string(),
-  text: z.string(),
-  attachment: attachmentSchema.nullable(),
+const draftSchema = v.object({
+  orderId: v.string(),
+  text: v.string(),
+  attachment: v.nullable(attachmentSchema),
 });
 
-export type Draft = z.infer<typeof draftSchema>;
+export type Draft = v.InferOutput<typeof draftSchema>;
 
 export interface DraftsOptions extends StorageOptions {
   deleteFile: (uri: string) => void;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Observable } from '@/lib/chat/observable';
 import type { KeyValueStore } from '@/lib/services/security';
@@ -10,10 +10,10 @@ export interface StorageOptions {
 }
 
 /** Returns the valid items in the stored `json`, which may be absent or corrupt. */
-function parseItems<Item>(json: string | null, itemSchema: z.ZodType<Item>): Item[] {
+function parseItems<Item>(json: string | null, itemSchema: v.GenericSchema<Item>): Item[] {
   try {
-    const entries = z.array(z.unknown()).parse(JSON.parse(json ?? '[]'));
-    return entries.flatMap((entry) => itemSchema.safeParse(entry).data ?? []);
+    const entries = v.parse(v.array(v.unknown()), JSON.parse(json ?? '[]'));
+    return entries.filter((entry): entry is Item => v.is(itemSchema, entry));
   } catch {
     return [];
   }
@@ -30,7 +30,7 @@ export class StoredList<Item> {
 
   constructor(
     private readonly key: string,
-    private readonly itemSchema: z.ZodType<Item>,
+    private readonly itemSchema: v.GenericSchema<Item>,
     private readonly options: StorageOptions,
   ) {}
 
