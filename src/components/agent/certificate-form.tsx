@@ -21,7 +21,7 @@ import { returnToAgentOrder } from '@/lib/orders/links';
 
 export const CERTIFICATE_FORM_TITLE = 'Upload certificate';
 
-/** The server pads a short number with zeros, so a dropped digit would name another company. */
+/** An incomplete number is refused before the confirmation, which calls the upload final. */
 const COMPANY_NUMBER_LENGTH = 8;
 const INCOMPLETE_NUMBER_MESSAGE = 'Enter all 8 characters, as on the certificate.';
 

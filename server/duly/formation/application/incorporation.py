@@ -9,13 +9,13 @@ from django.utils import timezone
 from duly.formation.models import FormationOrder
 from duly.formation.rules.postcodes import Jurisdiction
 
-# Jurisdiction: the pattern of a new company's number, and an example. Numbers in England and Wales
-# are past 10000000, so a leading zero means that a digit was left out.
+# Jurisdiction: the pattern of a new company's number, and an example. No new number has a leading
+# zero, so one that padding added means that a digit was left out.
 COMPANY_NUMBER_FORMATS: dict[str, tuple[str, str]] = {
     Jurisdiction.ENGLAND_WALES: (r"[1-9]\d{7}", "16904412"),
     Jurisdiction.WALES: (r"[1-9]\d{7}", "16904412"),
-    Jurisdiction.SCOTLAND: (r"SC\d{6}", "SC904412"),
-    Jurisdiction.NORTHERN_IRELAND: (r"NI\d{6}", "NI704412"),
+    Jurisdiction.SCOTLAND: (r"SC[1-9]\d{5}", "SC904412"),
+    Jurisdiction.NORTHERN_IRELAND: (r"NI[1-9]\d{5}", "NI704412"),
 }
 
 
