@@ -45,6 +45,6 @@ def prepare_services(*, is_reset: bool) -> None:
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="delete all existing data first")
-    os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
+    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     django.setup()
     prepare_services(is_reset=parser.parse_args().reset)
