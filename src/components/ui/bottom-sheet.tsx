@@ -119,6 +119,9 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: CONTENT_MAX_WIDTH,
     borderTopLeftRadius: RADII.header,
     borderTopRightRadius: RADII.header,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.page,
   },
   header: {
