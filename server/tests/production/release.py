@@ -5,7 +5,6 @@ import secrets
 import shutil
 import subprocess
 import sys
-from pathlib import Path
 
 from cryptography.fernet import Fernet
 
@@ -24,7 +23,7 @@ class Release:
             shutil.copy(SERVER_DIRECTORY / name, directory)
         # The addresses are under .invalid: a test that starts a service replaces its variable.
         self.environment = {
-            "PATH": os.pathsep.join([str(Path(sys.executable).parent), os.environ["PATH"]]),
+            "PATH": os.environ["PATH"],
             "ALLOWED_HOSTS": "127.0.0.1",
             "DATABASE_URL": "postgres://postgres.invalid/duly",
             "EMAIL_FROM": "Duly <sign-in@duly.example>",

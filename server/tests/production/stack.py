@@ -4,6 +4,7 @@ import secrets
 import shutil
 import signal
 import ssl
+import sys
 import tempfile
 from contextlib import ExitStack, contextmanager
 from pathlib import Path
@@ -50,11 +51,11 @@ class ProductionStack:
         self.beat = self.define_process(
             "celery --quiet --app config beat --scheduler celery.beat:Scheduler"
         )
-        self.stream_reader = self.define_process("python manage.py read_register_streams")
+        self.stream_reader = self.define_process("manage read_register_streams")
 
     def define_process(self, command, port=None):
         return ManagedProcess(
-            command.split(),
+            [sys.executable, "-m", *command.split()],
             port=port,
             stop_signal=signal.SIGKILL if port is None else signal.SIGINT,
             cwd=self.release.directory,
