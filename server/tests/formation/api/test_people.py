@@ -251,3 +251,11 @@ def test_significant_influence_is_filed_only_without_direct_control(founder, val
     person = founder.save_person(uuid.uuid4(), **values).json()["people"][1]
 
     assert (INFLUENCE in person["control_nature"]) == is_filed
+
+
+def test_share_count_far_past_the_limit_is_refused(founder):
+    assert founder.edit(people=[build_shareholder("9" * 50_000)]).status_code == 400
+
+
+def test_nominal_value_far_past_the_limit_is_refused(founder):
+    assert founder.edit(nominal_value="9" * 50_000).status_code == 400
